@@ -1,0 +1,42 @@
+import type { Units } from '@/lib/format/units';
+import type { HapticPattern, SystemService, SystemState } from '@/lib/services/SystemService';
+import { createStore } from 'zustand/vanilla';
+
+/** Records the system calls that the app makes. */
+export class FakeSystem implements SystemService {
+  readonly state = createStore<SystemState>(() => ({
+    isForeground: true,
+    fontScale: 1,
+    isReducedMotionEnabled: false,
+    isScreenReaderEnabled: false,
+  }));
+  readonly haptics: HapticPattern[] = [];
+  readonly announcements: string[] = [];
+  localeUnits: Units = 'km';
+  openSettingsCount = 0;
+  isKeepAwakeEnabled = false;
+
+  createUuid(): string {
+    return crypto.randomUUID();
+  }
+
+  getLocaleUnits(): Units {
+    return this.localeUnits;
+  }
+
+  openSettings(): void {
+    this.openSettingsCount += 1;
+  }
+
+  playHaptic(pattern: HapticPattern): void {
+    this.haptics.push(pattern);
+  }
+
+  setKeepAwake(isEnabled: boolean): void {
+    this.isKeepAwakeEnabled = isEnabled;
+  }
+
+  announceMessage(message: string): void {
+    this.announcements.push(message);
+  }
+}

@@ -1,0 +1,3 @@
+export function TvPanel(): null {
+  return null;
+}

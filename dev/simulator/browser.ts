@@ -1,0 +1,34 @@
+import type { FakeSystem } from '../FakeSystem';
+
+const DEFAULT_FONT_SIZE_PX = 16;
+const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+
+function followMediaQuery(query: string, onChange: (isMatch: boolean) => void): void {
+  const mediaQuery = matchMedia(query);
+  mediaQuery.addEventListener('change', () => onChange(mediaQuery.matches));
+  onChange(mediaQuery.matches);
+}
+
+/** The browser's colour scheme, motion setting, font size and locale stand in for the phone's. */
+export function followBrowserSettings(system: FakeSystem): void {
+  // NativeWind on the web reads the `dark` class, not the system setting.
+  followMediaQuery('(prefers-color-scheme: dark)', (isDark) =>
+    document.documentElement.classList.toggle('dark', isDark),
+  );
+  followMediaQuery('(prefers-reduced-motion: reduce)', (isReducedMotionEnabled) =>
+    system.state.setState({ isReducedMotionEnabled }),
+  );
+  system.localeUnits = ['US', 'GB'].includes(new Intl.Locale(navigator.language).region ?? '') ? 'mi' : 'km';
+
+  const remProbe = document.body.appendChild(document.createElement('div'));
+  remProbe.style.cssText = 'position: absolute; top: 0; width: 1rem; height: 1px; visibility: hidden';
+  new ResizeObserver(() => system.state.setState({ fontScale: remProbe.offsetWidth / DEFAULT_FONT_SIZE_PX })).observe(
+    remProbe,
+  );
+}
+
+export function downloadFile(file: File): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
+}

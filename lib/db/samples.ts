@@ -1,0 +1,66 @@
+import type { Sample } from '@/lib/workout/types';
+
+import type { Database } from './Database';
+import { WORKOUT_KEY_SQL } from './workouts';
+
+/** A sample as its integer columns. Rows cross the native bridge as one JSON text, which is far faster than one object each. */
+export type SampleRow = [
+  t: number,
+  speedMmps: number | null,
+  inclinePermille: number | null,
+  distanceCm: number | null,
+  kcal: number | null,
+  hr: number | null,
+  gap: number,
+];
+
+function encodeScaled(value: number | null, scale: number): number | null {
+  return value === null ? null : Math.round(value * scale);
+}
+
+function decodeScaled(value: number | null, scale: number): number | null {
+  return value === null ? null : value / scale;
+}
+
+export function encodeSampleRow({ t, speedMps, inclinePct, distanceM, kcal, hr, gap }: Sample): SampleRow {
+  return [
+    t,
+    encodeScaled(speedMps, 1000),
+    encodeScaled(inclinePct, 10),
+    encodeScaled(distanceM, 100),
+    kcal,
+    hr,
+    Number(gap),
+  ];
+}
+
+export function decodeSampleRow(row: SampleRow): Sample {
+  return {
+    t: row[0],
+    speedMps: decodeScaled(row[1], 1000),
+    inclinePct: decodeScaled(row[2], 10),
+    distanceM: decodeScaled(row[3], 100),
+    kcal: row[4],
+    hr: row[5],
+    gap: row[6] === 1,
+  };
+}
+
+/** Append-only and idempotent: a second that is already stored is never overwritten. */
+export async function insertSamples(database: Database, workoutId: string, samples: readonly Sample[]): Promise<void> {
+  await database.runAsync(
+    `INSERT OR IGNORE INTO samples
+     SELECT ${WORKOUT_KEY_SQL}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    [workoutId, JSON.stringify(samples.map(encodeSampleRow))],
+  );
+}
+
+export async function getSamples(database: Database, workoutId: string): Promise<Sample[]> {
+  const [{ sampleRows }] = await database.getAllAsync<{ sampleRows: string }>(
+    `SELECT json_group_array(json_array(t, speedMmps, inclinePermille, distanceCm, kcal, hr, gap)) AS sampleRows
+     FROM (SELECT * FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL} ORDER BY t)`,
+    [workoutId],
+  );
+  return (JSON.parse(sampleRows) as SampleRow[]).map(decodeSampleRow);
+}

@@ -1,0 +1,32 @@
+import { deriveWorkoutData } from '@/lib/workout/deriveWorkoutData';
+import type { Sample, Workout, WorkoutData } from '@/lib/workout/types';
+
+import type { Database } from './Database';
+import { replaceLaps } from './laps';
+import { getSamples, insertSamples } from './samples';
+import { getWorkout, saveWorkout } from './workouts';
+
+/** Reads every sample. Returns null unless the workout exists and is completed. */
+export async function getWorkoutData(database: Database, workoutId: string): Promise<WorkoutData | null> {
+  // Samples come first, so that a deletion between the two reads gives null, not a workout without samples.
+  const samples = await getSamples(database, workoutId);
+  const workout = await getWorkout(database, workoutId);
+  return workout?.state === 'completed' ? deriveWorkoutData(workout, samples) : null;
+}
+
+/** Stores what lists and summaries read instead of samples. */
+export async function saveDerivedData(transaction: Database, { workout, laps }: WorkoutData): Promise<void> {
+  await saveWorkout(transaction, workout);
+  await replaceLaps(transaction, workout.id, laps);
+}
+
+export async function insertCompletedWorkout(
+  transaction: Database,
+  workout: Workout,
+  samples: readonly Sample[],
+): Promise<Workout> {
+  const data = deriveWorkoutData(workout, samples);
+  await saveDerivedData(transaction, data);
+  await insertSamples(transaction, workout.id, samples);
+  return data.workout;
+}

@@ -1,0 +1,14 @@
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+}
+
+export type WriteBytes = (bytes: Uint8Array) => void;
+
+export interface FileSharer {
+  /**
+   * Streams a temporary file through `writeContent`, then opens the share sheet.
+   * If `writeContent` or a write throws, the partial file is deleted and the promise rejects.
+   */
+  shareFile(file: SharedFile, writeContent: (writeBytes: WriteBytes) => Promise<void> | void): Promise<void>;
+}

@@ -1,0 +1,14 @@
+/** Everything read from the workout tables sits under `workouts`, so one invalidation refreshes every view. */
+export const queryKeys = {
+  workouts: ['workouts'],
+  history: ['workouts', 'history'],
+  monthTotals: (monthKey: string) => ['workouts', 'monthTotals', monthKey],
+  lastWorkout: ['workouts', 'last'],
+  workout: (workoutId: string) => ['workouts', 'summary', workoutId],
+  workoutData: (workoutId: string) => ['workouts', 'data', workoutId],
+  exports: ['exports'],
+  exportRecords: (workoutId: string) => ['exports', workoutId],
+  healthPermission: ['healthPermission'],
+  entitlement: ['billing', 'entitlement'],
+  plans: ['billing', 'plans'],
+} as const;

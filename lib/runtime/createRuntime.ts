@@ -1,0 +1,84 @@
+import { createStore } from 'zustand/vanilla';
+
+import { EntitlementManager } from '@/lib/billing/EntitlementManager';
+import { DeviceManager } from '@/lib/bluetooth/DeviceManager';
+import { ExportQueue } from '@/lib/export/ExportQueue';
+import { startLiveStatusUpdates } from '@/lib/live-status/startLiveStatusUpdates';
+import { Recorder } from '@/lib/recorder/Recorder';
+import type { Services } from '@/lib/services/Services';
+import type { ReadonlyStore } from '@/lib/services/types';
+
+import { createRuntimeCore, type RuntimeCore } from './createRuntimeCore';
+
+export interface LaunchState {
+  status: 'loading' | 'ready' | 'failed';
+  error?: unknown;
+}
+
+/** The whole app apart from its screens. It lives outside React, for as long as the process. */
+export interface Runtime extends RuntimeCore {
+  devices: DeviceManager;
+  recorder: Recorder;
+  entitlementManager: EntitlementManager;
+  exportQueue: ExportQueue;
+  launchState: ReadonlyStore<LaunchState>;
+  /** Loads the stored data and starts the background work. Never rejects; call it again after a failure. */
+  launchApp(): Promise<void>;
+}
+
+function subscribeToLifecycle({ services, live, devices, recorder }: Runtime): void {
+  const { clock, system } = services;
+  const updateDeviceUse = (): void => {
+    const { workout } = live.getState();
+    devices.setEnabled(system.state.getState().isForeground || (workout !== null && !workout.areDevicesReleased));
+  };
+  clock.subscribeToTicks(() => {
+    recorder.advanceClock();
+    devices.advanceClock();
+  });
+  system.state.subscribe((state, previous) => {
+    if (state.isForeground === previous.isForeground) return;
+    recorder.flushSamples();
+    updateDeviceUse();
+    devices.advanceClock();
+  });
+  live.subscribe((state, previous) => {
+    updateDeviceUse();
+    if (previous.workout && !state.workout) devices.restoreAutoConnect();
+  });
+  updateDeviceUse();
+}
+
+export function createRuntime(services: Services): Runtime {
+  const core = createRuntimeCore(services);
+  const launchState = createStore<LaunchState>(() => ({ status: 'loading' }));
+  const entitlementManager = new EntitlementManager(core);
+  const exportQueue = new ExportQueue(core);
+  const recorder = new Recorder(core, {
+    onComplete: (transaction, workoutId) => exportQueue.enqueueAutoSync(transaction, workoutId),
+    disconnectDevice: (kind) => devices.disconnectDevice(kind),
+  });
+  const devices: DeviceManager = new DeviceManager(services, (event) => {
+    recorder.handleDeviceEvent(event);
+    // While timers are suspended, one device's packets drive the other's reconnection.
+    devices.advanceClock();
+  });
+
+  async function launchApp(): Promise<void> {
+    launchState.setState({ status: 'loading' });
+    try {
+      const stores = [core.settings, core.layouts, core.entitlement, core.startLog, devices.remembered];
+      await Promise.all([...stores.map((store) => store.loadState()), recorder.loadUnfinishedWorkout()]);
+    } catch (error) {
+      return launchState.setState({ status: 'failed', error });
+    }
+    subscribeToLifecycle(runtime);
+    startLiveStatusUpdates(core);
+    entitlementManager.startUpdates();
+    exportQueue.startProcessing();
+    launchState.setState({ status: 'ready' });
+  }
+
+  const runtime: Runtime = { ...core, devices, recorder, entitlementManager, exportQueue, launchState, launchApp };
+  return runtime;
+}

@@ -1,0 +1,33 @@
+import { resolveSettings } from '@/lib/billing/resolveSettings';
+import { countRemainingStarts, getCurrentWeekKey } from '@/lib/billing/startLimit';
+import { selectTier } from '@/stores/entitlementStore';
+
+import type { Runtime } from './createRuntime';
+
+export type StartBlocker = 'unfinishedWorkout' | 'startLimit';
+
+/** Reads only cached state, so the store never delays Start. */
+export function findStartBlocker({ recorder, startLog, entitlement, services }: Runtime): StartBlocker | null {
+  if (recorder.hasUnfinishedWorkout()) return 'unfinishedWorkout';
+  const tier = selectTier(entitlement.getState());
+  return countRemainingStarts(startLog.getState(), getCurrentWeekKey(services.clock), tier) > 0 ? null : 'startLimit';
+}
+
+/** Begins recording with the connected devices, and counts the start on either tier. */
+export function startWorkout(runtime: Runtime): StartBlocker | 'started' {
+  const blocker = findStartBlocker(runtime);
+  if (blocker) return blocker;
+  const tier = selectTier(runtime.entitlement.getState());
+  const { maxHr, zoneBounds, lapDistanceM } = resolveSettings(runtime.settings.getState(), tier);
+  const weekKey = getCurrentWeekKey(runtime.services.clock);
+  runtime.recorder.startWorkout({
+    sport: 'run',
+    createdByTier: tier,
+    lapDistanceM,
+    zones: { maxHr, bounds: zoneBounds },
+  });
+  runtime.startLog
+    .saveState(({ counts }) => ({ counts: { ...counts, [weekKey]: (counts[weekKey] ?? 0) + 1 } }))
+    .catch((error) => console.warn(`Failed to count the start for weekKey ${weekKey}`, error));
+  return 'started';
+}

@@ -1,0 +1,27 @@
+import type { BillingService } from '@/lib/billing/BillingService';
+import type { BleTransport } from '@/lib/bluetooth/BleTransport';
+import type { Database } from '@/lib/db/Database';
+import type { FileSharer } from '@/lib/export/FileSharer';
+import type { HealthExporter } from '@/lib/export/HealthExporter';
+import type { SocialUploader } from '@/lib/export/SocialUploader';
+import type { LiveStatus } from '@/lib/live-status/LiveStatus';
+
+import type { Clock } from './Clock';
+import type { SystemService } from './SystemService';
+import type { ExternalDisplay, KeyValueStore, NetworkMonitor } from './types';
+
+/** Everything outside the app. Each entry point hands in its own. */
+export interface Services {
+  billing: BillingService;
+  bluetooth: BleTransport;
+  clock: Clock;
+  externalDisplay: ExternalDisplay;
+  files: FileSharer;
+  health: HealthExporter;
+  keyValueStore: KeyValueStore;
+  liveStatus: LiveStatus;
+  network: NetworkMonitor;
+  openDatabase(): Promise<Database>;
+  social: SocialUploader | null;
+  system: SystemService;
+}

@@ -1,0 +1,61 @@
+import { METERS_PER_UNIT } from '@/lib/format/units';
+
+import { findLapBoundaries, type LapRules, TRACK_START, type TrackPosition } from './laps';
+import { findTimerSecAt, getDistanceAt, type Track } from './track';
+
+export interface LiveLap {
+  /** Zero-based. */
+  index: number;
+  durationSec: number;
+  distanceM: number;
+}
+
+export interface LiveLaps {
+  currentLap: LiveLap;
+  lastLap: LiveLap | null;
+  /** Duration of the last whole mile. */
+  lastMileSec: number | null;
+}
+
+function measureLap(index: number, start: TrackPosition, end: TrackPosition): LiveLap {
+  return { index, durationSec: end.timerSec - start.timerSec, distanceM: Math.max(0, end.distanceM - start.distanceM) };
+}
+
+function measureLastMileSec({ points }: Track): number | null {
+  const totalM = getDistanceAt(points, points.length);
+  const endM = totalM - (totalM % METERS_PER_UNIT.mi);
+  return endM > 0 ? Math.round(findTimerSecAt(points, endM) - findTimerSecAt(points, endM - METERS_PER_UNIT.mi)) : null;
+}
+
+/** Follows the laps of a growing track, looking only at the part that a later distance step can still change. */
+export class LiveLapTracker {
+  private track: Track | null = null;
+  private boundaries = [TRACK_START];
+  private stepStartIndex = 0;
+  private markCount = 0;
+
+  /** `distanceM` is the running total, which may be a packet ahead of the track. */
+  measureLaps(track: Track, rules: LapRules, distanceM: number): LiveLaps {
+    this.updateBoundaries(track, rules);
+    const { boundaries } = this;
+    const index = boundaries.length - 1;
+    return {
+      currentLap: measureLap(index, boundaries[index], { timerSec: track.points.length, distanceM }),
+      lastLap: index > 0 ? measureLap(index - 1, boundaries[index - 1], boundaries[index]) : null,
+      lastMileSec: measureLastMileSec(track),
+    };
+  }
+
+  private updateBoundaries(track: Track, rules: LapRules): void {
+    const isSameTrack = track === this.track;
+    if (isSameTrack && track.stepStartIndex === this.stepStartIndex && rules.lapMarksSec.length === this.markCount)
+      return;
+    const { boundaries } = this;
+    const firstOpenSec = isSameTrack ? this.stepStartIndex : 0;
+    while (boundaries.length > 1 && boundaries[boundaries.length - 1].timerSec >= firstOpenSec) boundaries.pop();
+    boundaries.push(...findLapBoundaries(track.points, rules, boundaries[boundaries.length - 1]));
+    this.track = track;
+    this.stepStartIndex = track.stepStartIndex;
+    this.markCount = rules.lapMarksSec.length;
+  }
+}

@@ -1,0 +1,230 @@
+import { DEVICE_KINDS, type DeviceKind, type TreadmillReading } from '@/lib/bluetooth/types';
+
+import { createOdometer, creditIncrement, type Odometer, skipIncrement } from './odometer';
+import { Sensors } from './Sensors';
+import { resolveKcal } from './totals';
+import { appendToTrack, buildTrack, type Track } from './track';
+import type { Sample, Workout, WorkoutState } from './types';
+
+const IDLE_TIMEOUT_SEC = 30 * 60;
+const RELEASE_TIMEOUT_SEC = 4 * 3600;
+
+export type PauseReason = 'manual' | 'idle';
+
+/** What a recording holds besides its samples, ranges and lap marks. It is stored as JSON with each write. */
+export interface RecordingState {
+  /** The last second that has been sampled or skipped. */
+  t: number;
+  /** An idle pause keeps storing samples, because it may turn out to have been a drop. */
+  pause: { reason: PauseReason; startSec: number } | null;
+  /** The last second with a moving belt or, until the belt has moved, with a heart rate. */
+  lastActiveSec: number | null;
+  hasBeltMoved: boolean;
+  odometer: Odometer;
+  hasUnsampledTotals: boolean;
+  usedDevices: DeviceKind[];
+}
+
+export function createRecordingState(): RecordingState {
+  return {
+    t: 0,
+    pause: null,
+    lastActiveSec: null,
+    hasBeltMoved: false,
+    odometer: createOdometer(),
+    hasUnsampledTotals: false,
+    usedDevices: [],
+  };
+}
+
+/** Rounds to the stored resolution, so that a sample is the same before and after the database. */
+function roundToScale(value: number | null, scale: number): number | null {
+  return value === null ? null : Math.round(value * scale) / scale;
+}
+
+/**
+ * The state machine of one unfinished workout. Time is monotonic milliseconds, and `t` is 0 at `startMs`.
+ * Call `advanceClock` before each other input and before each change to the sensors.
+ */
+export class Recording {
+  track: Track;
+
+  constructor(
+    private readonly workout: Workout,
+    readonly state: RecordingState,
+    readonly samples: Sample[],
+    private readonly sensors: Sensors,
+    readonly startMs: number,
+  ) {
+    this.track = buildTrack(samples, workout.idleRanges);
+    // A stored workout lists its open idle pause, which `getWorkout` adds again.
+    if (state.pause?.reason === 'idle') this.workout = { ...workout, idleRanges: workout.idleRanges.slice(0, -1) };
+  }
+
+  /** The workout as it stands, with an open idle pause closed at the current second. Its totals are not kept up. */
+  getWorkout(): Workout {
+    const { pause, t } = this.state;
+    const workout = { ...this.workout, state: this.getWorkoutState() };
+    if (pause?.reason === 'idle') workout.idleRanges = [...workout.idleRanges, { startSec: pause.startSec, endSec: t }];
+    return workout;
+  }
+
+  getWorkoutState(): Exclude<WorkoutState, 'completed'> {
+    if (this.state.pause) return 'paused';
+    return this.getDroppedDevices().length > 0 ? 'interrupted' : 'recording';
+  }
+
+  getDroppedDevices(): DeviceKind[] {
+    return this.state.usedDevices.filter((kind) => this.sensors.connectedIds[kind] === null);
+  }
+
+  areDevicesReleased(): boolean {
+    const { pause, t } = this.state;
+    return pause !== null && t - pause.startSec >= RELEASE_TIMEOUT_SEC;
+  }
+
+  adoptConnectedDevices(): void {
+    const { connectedIds } = this.sensors;
+    this.state.usedDevices = DEVICE_KINDS.filter(
+      (kind) => connectedIds[kind] !== null || this.state.usedDevices.includes(kind),
+    );
+    this.workout.treadmillId = connectedIds.treadmill ?? this.workout.treadmillId;
+    this.workout.hrId = connectedIds.hr ?? this.workout.hrId;
+  }
+
+  removeDevice(kind: DeviceKind): void {
+    this.state.usedDevices = this.state.usedDevices.filter((usedKind) => usedKind !== kind);
+  }
+
+  /** Emits every sample that is due. Idempotent. */
+  advanceClock(nowMs: number): void {
+    if (this.convertToSec(nowMs) > this.state.t)
+      this.emitSamples(nowMs, this.sensors, this.getDroppedDevices().length > 0);
+  }
+
+  /** Fills the time since a crash as a drop. After a very long one, the workout counts as paused since the crash. */
+  fillDowntime(nowMs: number): void {
+    if (this.convertToSec(nowMs) - this.state.t >= RELEASE_TIMEOUT_SEC) this.pauseTimer();
+    this.emitSamples(nowMs, new Sensors(), true);
+  }
+
+  applyTreadmillRecord(reading: TreadmillReading, nowMs: number): void {
+    const { state } = this;
+    const { treadmill } = this.sensors;
+    if (this.isSampling()) this.creditUnobservedRun(treadmill.findUnobservedRunEndMs(reading, nowMs));
+    const canEndIdlePause = state.pause !== null && this.isSampling() && !treadmill.isAwaitingElapsed(reading, nowMs);
+    if (canEndIdlePause) treadmill.rebaseCounters(nowMs);
+    const increment = treadmill.applyRecord(reading, nowMs);
+    if (canEndIdlePause && treadmill.values.getValue('speedMps', nowMs)) this.resumeTimer(nowMs);
+    if (state.pause) return skipIncrement(state.odometer, increment);
+
+    const addedM = creditIncrement(state.odometer, reading, increment);
+    state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise > 0;
+    if (addedM > 0) this.markBeltActive(state.t + 1);
+  }
+
+  pauseTimer(): void {
+    this.state.pause ??= { reason: 'manual', startSec: this.state.t };
+  }
+
+  resumeTimer(nowMs: number): void {
+    const { state } = this;
+    if (!state.pause) return;
+    this.workout.idleRanges = this.getWorkout().idleRanges;
+    state.pause = null;
+    if (state.lastActiveSec !== null) state.lastActiveSec = state.t + 1;
+    this.sensors.treadmill.rebaseCounters(nowMs);
+  }
+
+  markLap(): void {
+    const t = this.track.points.at(-1)?.t;
+    const { lapMarksSec } = this.workout;
+    if (!this.state.pause && t !== undefined && t !== lapMarksSec.at(-1)) lapMarksSec.push(t);
+  }
+
+  /** Stops the timer, and samples the last partial second if it holds distance or is the only one. */
+  closeSamples(): void {
+    const { state } = this;
+    const t = (state.pause?.startSec ?? state.t) + 1;
+    const lastSample = this.samples.at(-1);
+    if (state.pause?.reason !== 'idle' && (state.hasUnsampledTotals || !lastSample)) {
+      const { speedMps, inclinePct, hr } = lastSample ?? this.sensors.getReadings(this.startMs);
+      this.appendSample({ ...this.createSample(t, this.sensors, false), speedMps, inclinePct, hr });
+      state.t = Math.max(state.t, t);
+    }
+    this.pauseTimer();
+  }
+
+  private convertToSec(timeMs: number): number {
+    return Math.floor((timeMs - this.startMs) / 1000);
+  }
+
+  private isSampling(): boolean {
+    const { pause } = this.state;
+    return !pause || (pause.reason === 'idle' && !this.areDevicesReleased());
+  }
+
+  private emitSamples(nowMs: number, sensors: Sensors, gap: boolean): void {
+    const { state } = this;
+    const dueSec = this.convertToSec(nowMs);
+    while (state.t < dueSec && this.isSampling()) {
+      const sample = this.createSample(state.t + 1, sensors, gap);
+      if (sample.hr !== null && !state.hasBeltMoved) {
+        this.resumeTimer(nowMs);
+        state.lastActiveSec = sample.t;
+      }
+      state.t = sample.t;
+      this.appendSample(sample);
+      if (state.pause) continue;
+      if (sample.speedMps) this.markBeltActive(sample.t);
+      if (state.lastActiveSec !== null && state.t - state.lastActiveSec >= IDLE_TIMEOUT_SEC) {
+        this.setIdlePause({ reason: 'idle', startSec: state.lastActiveSec });
+      }
+    }
+    state.t = Math.max(state.t, dueSec);
+  }
+
+  private createSample(t: number, sensors: Sensors, gap: boolean): Sample {
+    const timeMs = this.startMs + t * 1000;
+    const { odometer, hasUnsampledTotals } = this.state;
+    const { speedMps, inclinePct, hr } = sensors.getReadings(timeMs);
+    const { values } = sensors.treadmill;
+    const hasDistance = hasUnsampledTotals || (speedMps ?? values.getValue('distanceM', timeMs)) !== null;
+    const hasKcal = hasUnsampledTotals || values.getValue('kcal', timeMs) !== null;
+    return {
+      t,
+      speedMps: roundToScale(speedMps, 1000),
+      inclinePct,
+      distanceM: hasDistance ? roundToScale(odometer.distanceM, 100) : null,
+      kcal: hasKcal ? resolveKcal(odometer.kcal, odometer.distanceM ?? 0) : null,
+      hr,
+      gap,
+    };
+  }
+
+  private appendSample(sample: Sample): void {
+    this.samples.push(sample);
+    this.state.hasUnsampledTotals = false;
+    if (this.state.pause?.reason !== 'idle') appendToTrack(this.track, sample);
+  }
+
+  private markBeltActive(t: number): void {
+    this.state.hasBeltMoved = true;
+    this.state.lastActiveSec = Math.max(this.state.lastActiveSec ?? 0, t);
+  }
+
+  /** A belt that ran on through a silence was not idle: the silence was only a drop. */
+  private creditUnobservedRun(runEndMs: number | null): void {
+    if (runEndMs === null) return;
+    const runEndSec = this.convertToSec(runEndMs);
+    if (runEndSec < 1 || this.state.t - runEndSec >= IDLE_TIMEOUT_SEC) return;
+    this.markBeltActive(runEndSec);
+    if (this.state.pause) this.setIdlePause(null);
+  }
+
+  /** Starts or cancels an idle pause as of its start, which changes the samples that count. */
+  private setIdlePause(pause: RecordingState['pause']): void {
+    this.state.pause = pause;
+    this.track = buildTrack(this.samples, this.getWorkout().idleRanges);
+  }
+}
