@@ -1,0 +1,3 @@
+export function RunningWorkoutBar(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AnimatedBackground(): null {
+  return null;
+}

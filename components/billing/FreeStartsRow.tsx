@@ -1,0 +1,3 @@
+export function FreeStartsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportAllButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportSection(props: { workoutId: string }): null {
+  return null;
+}

@@ -1,0 +1,57 @@
+import History from 'lucide-react-native/icons/history';
+import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RunningWorkoutBar } from '@/components/activity/RunningWorkoutBar';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const TABS = [
+  { routeName: 'index', label: 'Home', icon: House },
+  { routeName: 'history', label: 'History', icon: History },
+  { routeName: 'settings', label: 'Settings', icon: Settings },
+];
+
+interface TabBarProps {
+  activeRouteName: string;
+  onSelect: (routeName: string) => void;
+}
+
+export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement {
+  const { right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      className="bg-background"
+      style={{ paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+    >
+      <RunningWorkoutBar />
+      <View role="tablist" className="flex-row border-t border-border">
+        {TABS.map(({ routeName, label, icon }) => {
+          const isActive = routeName === activeRouteName;
+          return (
+            <Pressable
+              key={routeName}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => onSelect(routeName)}
+              className="min-h-[60px] flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"
+            >
+              <Icon as={icon} size={24} color={isActive ? 'accentText' : 'mutedForeground'} />
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={2}
+                className={isActive ? 'font-semibold text-accent-text' : undefined}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

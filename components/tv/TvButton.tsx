@@ -1,0 +1,3 @@
+export function TvButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TvSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+
+import { Text } from './text';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap rounded-lg bg-muted">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="max-w-full grow p-1 active:opacity-70"
+          >
+            <View
+              className={mergeClasses(
+                'min-h-10 min-w-10 justify-center rounded-md px-3',
+                isSelected ? 'bg-background' : 'bg-muted',
+              )}
+            >
+              <Text
+                variant="muted"
+                className={mergeClasses('text-center font-semibold', isSelected && 'text-foreground')}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+import { usePalette } from '@/lib/theme/usePalette';
+
+import { Text } from './text';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Text after the input, such as a unit. */
+  suffix?: string;
+  hint?: string;
+  error?: string | null;
+}
+
+export function TextField({ label, suffix, hint, error, className, ...props }: TextFieldProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View className={mergeClasses('gap-1.5', className)}>
+      <Text aria-hidden className="text-sm font-semibold">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.mutedForeground}
+          className={mergeClasses(
+            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-base text-foreground',
+            error ? 'border-destructive-text' : 'border-input',
+          )}
+          {...props}
+        />
+        {suffix !== undefined && <Text variant="muted">{suffix}</Text>}
+      </View>
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="error">
+          {error}
+        </Text>
+      ) : (
+        hint !== undefined && <Text variant="muted">{hint}</Text>
+      )}
+    </View>
+  );
+}
