@@ -1,3 +1,5 @@
-export function BillingPanel(): null {
+import type { Simulator } from '../simulator/Simulator';
+
+export function BillingPanel(props: { simulator: Simulator }): null {
   return null;
 }

@@ -1,3 +1,5 @@
-export function ExportPanel(): null {
+import type { Simulator } from '../simulator/Simulator';
+
+export function ExportPanel(props: { simulator: Simulator }): null {
   return null;
 }

@@ -1,3 +1,5 @@
-export function LockScreenPanel(): null {
+import type { Simulator } from '../simulator/Simulator';
+
+export function LockScreenPanel(props: { simulator: Simulator }): null {
   return null;
 }

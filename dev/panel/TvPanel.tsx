@@ -1,3 +1,5 @@
-export function TvPanel(): null {
+import type { Simulator } from '../simulator/Simulator';
+
+export function TvPanel(props: { simulator: Simulator }): null {
   return null;
 }
