@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { StatGrid } from '@/components/ui/stat';
+import { Heading, Text } from '@/components/ui/text';
+import { formatDistance, formatDuration } from '@/lib/format/quantities';
+import { useRuntime, useUnits } from '@/lib/hooks/useRuntime';
+import type { Workout } from '@/lib/workout/types';
+
+export function RecoveryBanner({ workout }: { workout: Workout }): ReactElement {
+  const { recorder } = useRuntime();
+  const units = useUnits();
+  const finishMutation = useMutation({
+    mutationFn: () => recorder.finishWorkout(),
+    onSuccess: () => router.navigate(`/summary/${workout.id}`),
+  });
+
+  function resumeWorkout(): void {
+    recorder.resumeWorkout();
+    router.navigate('/activity');
+  }
+
+  return (
+    <Card className="border-warning">
+      <View>
+        <Heading>Unfinished workout</Heading>
+        <Text variant="muted">Stillmile closed during this workout. Everything up to then is safe.</Text>
+      </View>
+      <StatGrid
+        size="large"
+        stats={[
+          { label: 'Distance', quantity: formatDistance(workout.distanceM, units) },
+          { label: 'Time', quantity: formatDuration(workout.durationSec) },
+        ]}
+      />
+      {finishMutation.isError && (
+        <Text role="alert" variant="error">
+          Couldn’t save this workout. Nothing is lost. Free some storage, then tap Finish again.
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          className="grow"
+          variant="outline"
+          label="Finish"
+          isBusy={finishMutation.isPending}
+          onPress={() => finishMutation.mutate()}
+        />
+        <Button className="grow" label="Resume" disabled={finishMutation.isPending} onPress={resumeWorkout} />
+      </View>
+    </Card>
+  );
+}
