@@ -1,23 +1,32 @@
 import { z } from 'zod';
 
+import { PLAN_IDS, type StoreEntitlement } from '@/lib/billing/BillingService';
 import type { Tier } from '@/lib/billing/tier';
 import type { KeyValueStore } from '@/lib/services/types';
 
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
+export interface Entitlement extends StoreEntitlement {
+  /** Epoch milliseconds of the last successful store response; null before the first. */
+  checkedAt: number | null;
+}
+
 const entitlementSchema = z.object({
   active: z.boolean().catch(false),
-  plan: z.enum(['monthly', 'annual']).nullable().catch(null),
+  plan: z.enum(PLAN_IDS).nullable().catch(null),
   trial: z.boolean().catch(false),
   expiresAt: z.number().nullable().catch(null),
-  /** Epoch milliseconds of the last successful store answer; null before the first. */
   checkedAt: z.number().nullable().catch(null),
 });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
-
+/** `saveState` never rejects: the stored value is a cache, and a full disk must not withhold a purchase. */
 export function createEntitlementStore(keyValueStore: KeyValueStore): PersistedStore<Entitlement> {
-  return createPersistedStore(keyValueStore, 'entitlement', entitlementSchema);
+  const cache: KeyValueStore = {
+    getItem: (key) => keyValueStore.getItem(key),
+    setItem: (key, value) =>
+      keyValueStore.setItem(key, value).catch((error) => console.warn('Failed to cache the entitlement', error)),
+  };
+  return createPersistedStore<Entitlement>(cache, 'entitlement', entitlementSchema);
 }
 
 export function selectTier({ active }: Entitlement): Tier {
