@@ -69,13 +69,14 @@ export class TreadmillSensor {
     const timedValues = COUNTER_FIELDS.flatMap((field) => [counters[field]?.baseline, counters[field]?.outlier]);
     for (const timedValue of [...timedValues, counters.elapsed]) if (timedValue) timedValue.timeMs += offsetMs;
     this.counters = counters;
+    this.values.clearValues();
   }
 
   /** Makes only later increases count. An expired counter takes its next value as the baseline. */
   rebaseCounters(nowMs: number): void {
     for (const field of COUNTER_FIELDS) {
       const counter = this.values.getValue(field, nowMs) === null ? null : this.counters[field];
-      if (counter) counter.baseline = { ...counter.baseline, value: counter.latestValue };
+      if (counter) counter.baseline = { value: counter.latestValue, timeMs: nowMs };
       this.counters[field] = counter;
     }
   }
@@ -137,7 +138,7 @@ export class TreadmillSensor {
       (this.counters.distanceM === null || nowMs - this.streamStartMs > VALUE_EXPIRY_MS);
     const isElapsedRunning = nowMs - this.elapsedChangeMs < STOPPED_TIMEOUT_MS;
     // Some treadmills keep sending the last speed after a stop, so a counter at rest needs other evidence of movement.
-    const canIntegrate = isDistanceAbsent || (this.counters.hasDistanceRisen ? isElapsedRunning : !isElapsedFrozen);
+    const canIntegrate = this.counters.hasDistanceRisen && !isDistanceAbsent ? isElapsedRunning : !isElapsedFrozen;
     const integratedM =
       canIntegrate && previousSpeed && speedMps != null
         ? (((previousSpeed.value + speedMps) / 2) * (nowMs - previousSpeed.timeMs)) / 1000

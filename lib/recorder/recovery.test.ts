@@ -1,0 +1,58 @@
+import { startWorkout } from '@/lib/runtime/startWorkout';
+import { WorkoutDriver } from '@/test/WorkoutDriver';
+
+async function recordUntilCrash({ downtimeSec, isPaused = false, beforeRelaunch = (_phone) => {} }) {
+  const driver = await WorkoutDriver.createDriver();
+  const { phone } = driver;
+  await driver.runSeconds(2);
+  startWorkout(phone.runtime);
+  await driver.runSeconds(53);
+  if (isPaused) phone.runtime.recorder.pauseWorkout();
+  await phone.flushPromises();
+  phone.killApp();
+  await driver.runSeconds(downtimeSec);
+  beforeRelaunch(phone);
+  await phone.launchApp();
+  return driver;
+}
+
+async function resumeAndFinish(driver) {
+  driver.phone.runtime.recorder.resumeWorkout();
+  await driver.runSeconds(7);
+  return driver.finishWorkout();
+}
+
+test('finishes at the last stored sample, and allows no other start before', async () => {
+  const driver = await recordUntilCrash({ downtimeSec: 40 });
+  const totals = { durationSec: 50, distanceM: 150 };
+  expect(driver.phone.runtime.live.getState().recoverableWorkout).toMatchObject(totals);
+  expect(startWorkout(driver.phone.runtime)).toBe('unfinishedWorkout');
+  expect((await driver.finishWorkout()).workout).toMatchObject(totals);
+  expect((await driver.phone.launchApp()).live.getState().recoverableWorkout).toBeNull();
+});
+
+test.each([
+  ['a crash', () => {}],
+  ['a change of the clock', ({ clock }) => (clock.epochMs -= 7_200_000)],
+  ['a reboot', ({ clock }) => (clock.monotonicMs = 15_000)],
+])('resumes after %s with the downtime as a drop', async (_name, beforeRelaunch) => {
+  const { workout, points } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, beforeRelaunch }));
+  expect(workout).toMatchObject({ durationSec: 100, distanceM: 300, kcal: 30 });
+  expect(points.filter(({ gap }) => gap)).toHaveLength(43);
+});
+
+test('resumes a paused workout from now', async () => {
+  const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, isPaused: true }));
+  expect(workout).toMatchObject({ durationSec: 60, distanceM: 177 });
+});
+
+test('counts a downtime of 40 minutes through which the treadmill ran', async () => {
+  const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 2400 }));
+  expect(workout).toMatchObject({ durationSec: 2460, distanceM: 7380, idleRanges: [] });
+});
+
+test('counts none of a downtime of three days', async () => {
+  const beforeRelaunch = ({ clock }) => clock.advanceTime(3 * 86_400_000);
+  const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, beforeRelaunch }));
+  expect(workout).toMatchObject({ durationSec: 57, distanceM: 168 });
+});
