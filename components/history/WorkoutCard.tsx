@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+
+import { CARD_CLASSES } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { StatGrid } from '@/components/ui/stat';
+import { Text } from '@/components/ui/text';
+import { formatStartTime } from '@/lib/format/dates';
+import { useUnits } from '@/lib/hooks/useRuntime';
+import type { Workout } from '@/lib/workout/types';
+
+import { formatWorkoutStats } from './formatWorkoutStats';
+
+export function openWorkout(workoutId: string): void {
+  router.navigate(`/workouts/${workoutId}`);
+}
+
+export function WorkoutCard({ workout, ...props }: { workout: Workout } & PressableProps): ReactElement {
+  const { distance, time, heartRate } = formatWorkoutStats(workout, useUnits());
+  const stats = [distance, time, heartRate];
+  const startTime = formatStartTime(workout, 'withoutYear');
+  const spokenStats = stats.map(({ label, quantity }) => `${label} ${quantity.spoken}`);
+  return (
+    <Pressable
+      role="button"
+      aria-label={[workout.title, startTime, ...spokenStats].join(', ')}
+      onPress={() => openWorkout(workout.id)}
+      className={`${CARD_CLASSES} active:bg-muted`}
+      {...props}
+    >
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
+            {workout.title}
+          </Text>
+          <Text variant="muted">{startTime}</Text>
+        </View>
+        <Icon as={ChevronRight} color="mutedForeground" />
+      </View>
+      <View aria-hidden>
+        <StatGrid stats={stats} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { ExportSection } from '@/components/export/ExportSection';
+import { formatWorkoutStats } from '@/components/history/formatWorkoutStats';
+import { Card } from '@/components/ui/card';
+import { StatGrid } from '@/components/ui/stat';
+import { useUnits } from '@/lib/hooks/useRuntime';
+import type { Lap, Workout } from '@/lib/workout/types';
+
+export function WorkoutBody({ workout, laps }: { workout: Workout; laps: Lap[] }): ReactElement {
+  const stats = formatWorkoutStats(workout, useUnits());
+  return (
+    <>
+      <Card>
+        <StatGrid size="large" stats={Object.values(stats)} />
+      </Card>
+      <ExportSection workoutId={workout.id} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
+
+/** Formats wall-clock dates in the phone's locale. Construction is slow on Hermes, so each format is built once. */
+function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+}
+
+const DAY_FORMATS = {
+  withoutYear: createDateFormat({ weekday: 'long', day: 'numeric', month: 'short' }),
+  withYear: createDateFormat({ weekday: 'long', day: 'numeric', month: 'short', year: 'numeric' }),
+};
+const TIME_FORMAT = createDateFormat({ hour: 'numeric', minute: '2-digit' });
+const MONTH_FORMAT = createDateFormat({ month: 'long', year: 'numeric' });
+
+/** The day and time in the UTC offset of the recording, such as `Tuesday 5 Jan · 18:04`. */
+export function formatStartTime(start: LocalStart, dayFormat: keyof typeof DAY_FORMATS): string {
+  const date = getWallClockDate(start);
+  return `${DAY_FORMATS[dayFormat].format(date)} · ${TIME_FORMAT.format(date)}`;
+}
+
+export interface MonthGroup<Item> {
+  /** The year and month in the UTC offset of the recording, such as `2027-01`. */
+  key: string;
+  data: Item[];
+}
+
+/** Newest month first. After a change of time zone, the items of one month need not be adjacent. */
+export function groupByMonth<Item extends LocalStart>(items: readonly Item[]): MonthGroup<Item>[] {
+  const itemsByMonth: Record<string, Item[]> = {};
+  for (const item of items) (itemsByMonth[getWallClockDate(item).toISOString().slice(0, 7)] ??= []).push(item);
+  return Object.keys(itemsByMonth)
+    .sort()
+    .reverse()
+    .map((key) => ({ key, data: itemsByMonth[key] }));
+}
+
+/** The month's wall-clock milliseconds; `endMs` is exclusive. */
+export function computeMonthRange(monthKey: string): { startMs: number; endMs: number } {
+  const [year, month] = monthKey.split('-').map(Number);
+  return { startMs: Date.UTC(year, month - 1), endMs: Date.UTC(year, month) };
+}
+
+export function formatMonth(monthKey: string): string {
+  return MONTH_FORMAT.format(computeMonthRange(monthKey).startMs);
+}
