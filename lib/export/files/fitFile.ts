@@ -1,0 +1,21 @@
+import { encodeFitFile } from '@/lib/fit/encodeFitFile';
+import type { WorkoutData } from '@/lib/workout/types';
+
+import type { FileSharer } from '../FileSharer';
+import { createBaseName } from './fileNames';
+
+const FIT_MIME_TYPE = 'application/vnd.ant.fit';
+
+export interface FitFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export function createFitFile(data: WorkoutData): FitFile {
+  return { name: `${createBaseName(data.workout)}.fit`, bytes: encodeFitFile(data) };
+}
+
+export async function shareFitFile(files: FileSharer, data: WorkoutData): Promise<void> {
+  const { name, bytes } = createFitFile(data);
+  await files.shareFile({ name, mimeType: FIT_MIME_TYPE }, (writeBytes) => writeBytes(bytes));
+}
