@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Units } from '@/lib/format/units';
 import type { KeyValueStore } from '@/lib/services/types';
+import { lapDistanceSchema, maxHrSchema, zoneBoundsSchema } from '@/lib/settings/schemas';
 import { DEFAULT_LAP_DISTANCE_M } from '@/lib/workout/laps';
 import { DEFAULT_MAX_HR, DEFAULT_ZONE_BOUNDS } from '@/lib/workout/zones';
 
@@ -21,9 +22,9 @@ export interface Settings {
 export function createSettingsStore(keyValueStore: KeyValueStore, localeUnits: Units): PersistedStore<Settings> {
   const schema = z.object({
     units: z.enum(['km', 'mi']).catch(localeUnits),
-    maxHr: z.number().catch(DEFAULT_MAX_HR),
-    zoneBounds: z.array(z.number()).catch(DEFAULT_ZONE_BOUNDS),
-    lapDistanceM: z.number().catch(DEFAULT_LAP_DISTANCE_M),
+    maxHr: maxHrSchema.catch(DEFAULT_MAX_HR),
+    zoneBounds: zoneBoundsSchema.catch(DEFAULT_ZONE_BOUNDS),
+    lapDistanceM: lapDistanceSchema.catch(DEFAULT_LAP_DISTANCE_M),
     backgroundAnim: z.string().nullable().catch(null),
     autoSync: z.object({ health: z.boolean(), social: z.boolean() }).catch({ health: false, social: false }),
     socialConnected: z.boolean().catch(false),

@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/shell/Screen';
-
-export default function SettingsRoute(): ReactElement {
-  return (
-    <Screen isTab title="Settings">
-      {null}
-    </Screen>
-  );
-}
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

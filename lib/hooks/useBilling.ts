@@ -1,0 +1,41 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import type { Plan, PlanId, PurchaseResult } from '@/lib/billing/BillingService';
+import type { RestoreStatus } from '@/lib/billing/EntitlementManager';
+import { countRemainingStarts, getCurrentWeekKey } from '@/lib/billing/startLimit';
+import type { Tier } from '@/lib/billing/tier';
+import { selectTier } from '@/stores/entitlementStore';
+
+import { queryKeys } from './queryKeys';
+import { useRuntime } from './useRuntime';
+
+export function useTier(): Tier {
+  return useStore(useRuntime().entitlement, selectTier);
+}
+
+/** `Infinity` on Pro. Follows the clock, so the count resets on Monday at 00:00 while the screen is open. */
+export function useRemainingStarts(): number {
+  const { services, startLog } = useRuntime();
+  const { clock } = services;
+  const subscribeToTicks = useCallback((listener: () => void) => clock.subscribeToTicks(listener), [clock]);
+  const weekKey = useSyncExternalStore(subscribeToTicks, () => getCurrentWeekKey(clock));
+  return countRemainingStarts(useStore(startLog), weekKey, useTier());
+}
+
+export function usePlans(): UseQueryResult<Plan[]> {
+  const { billing } = useRuntime().services;
+  // A cached plan could offer a trial that has been used since.
+  return useQuery({ queryKey: queryKeys.plans, queryFn: () => billing.getPlans(), gcTime: 0 });
+}
+
+export function usePurchase(): UseMutationResult<PurchaseResult['status'], Error, PlanId> {
+  const { entitlementManager } = useRuntime();
+  return useMutation({ mutationFn: (planId) => entitlementManager.purchasePlan(planId) });
+}
+
+export function useRestore(): UseMutationResult<RestoreStatus, Error, void> {
+  const { entitlementManager } = useRuntime();
+  return useMutation({ mutationFn: () => entitlementManager.restorePurchases() });
+}
