@@ -1,0 +1,1 @@
+export { TvSettingsScreen as default } from '@/components/tv/TvSettingsScreen';
