@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -72,18 +72,23 @@ export function NumberDialog({
   description,
   ...form
 }: NumberFormProps & { title: string; description: string }): ReactElement {
-  const [draftText, setDraftText] = useState(form.initialText);
+  // A ref, because the dialog's Android Back handler keeps the `onClose` of its first render.
+  const draftText = useRef(form.initialText);
+  const [restoredText, setRestoredText] = useState(form.initialText);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (draftText.current === form.initialText) return form.onClose();
+    setRestoredText(draftText.current);
+    setIsConfirmingDiscard(true);
+  }
+
   if (isConfirmingDiscard) {
     return <DiscardChangesDialog onConfirm={form.onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
   }
   return (
-    <Dialog
-      title={title}
-      description={description}
-      onClose={() => (draftText === form.initialText ? form.onClose() : setIsConfirmingDiscard(true))}
-    >
-      <NumberForm {...form} initialText={draftText} onEdit={setDraftText} />
+    <Dialog title={title} description={description} onClose={requestClose}>
+      <NumberForm {...form} initialText={restoredText} onEdit={(text) => (draftText.current = text)} />
     </Dialog>
   );
 }
