@@ -64,10 +64,11 @@ export const MIGRATIONS: readonly string[] = [
     destination TEXT NOT NULL,
     status TEXT NOT NULL,
     isAutoSync INTEGER NOT NULL,
+    isManualAttempt INTEGER NOT NULL DEFAULT 0,
+    idempotencyKey TEXT NOT NULL DEFAULT (hex(randomblob(16))),
     remoteId TEXT,
     error TEXT,
     attemptedAt INTEGER,
-    attemptCount INTEGER NOT NULL DEFAULT 0,
     automaticAttemptCount INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (workoutId, destination)
   ) WITHOUT ROWID;

@@ -3,10 +3,9 @@ import type { WorkoutData } from '@/lib/workout/types';
 /** `unavailable`: the phone has no health store, or it needs an update. */
 export type HealthPermissionStatus = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 
-export class HealthPermissionError extends Error {
-  constructor() {
-    super('Health store write permission for workouts is not granted');
-  }
+export interface HealthWorkout extends WorkoutData {
+  /** The `t` of the last stored sample, counted or not. No earlier save of this workout extends past it. */
+  recordedSec: number;
 }
 
 export interface HealthExporter {
@@ -18,8 +17,8 @@ export interface HealthExporter {
   /** Opens the system screen on which the permission is changed. */
   openSettings(): void;
   /**
-   * Writes one indoor session, keyed by the workout id; a greater `version` replaces what is stored.
-   * Never prompts, and rejects with `HealthPermissionError` without permission.
+   * Writes one indoor session of at least one second, keyed by the workout id; a greater `version` replaces what is
+   * stored. Never prompts, and rejects with `ExportError('Permission denied')` without permission.
    */
-  saveWorkout(data: WorkoutData, version: number): Promise<void>;
+  saveWorkout(data: HealthWorkout, version: number): Promise<void>;
 }

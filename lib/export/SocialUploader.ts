@@ -1,1 +1,21 @@
-export type SocialUploader = object;
+import type { FitFile } from './files/fitFile';
+
+export interface UploadFile extends FitFile {
+  /** Pass it to a service that deduplicates uploads: it covers a kill between the upload and its response. */
+  idempotencyKey: string;
+}
+
+/** `refused`: the service holds no activity for this id and never will. */
+export type UploadStatus = 'processing' | 'ready' | 'refused';
+
+export interface SocialUploader {
+  /** The service's name as runners know it. */
+  readonly name: string;
+  /** Signs the runner in. */
+  connect(): Promise<'connected' | 'cancelled'>;
+  /** Deletes the stored credentials. */
+  disconnect(): Promise<void>;
+  /** Resolves to the remote id. Never prompts, and rejects with `ExportError('Upload refused')` on a refusal. */
+  upload(fitFile: UploadFile): Promise<string>;
+  status(id: string): Promise<UploadStatus>;
+}

@@ -1,0 +1,99 @@
+import {
+  type ExportKey,
+  type ExportRecord,
+  MAX_AUTOMATIC_ATTEMPT_COUNT,
+  type SyncDestination,
+} from '@/lib/export/types';
+
+import type { Database, SqlValue } from './Database';
+import { WORKOUT_KEY_SQL } from './workouts';
+
+export type ExportUpdate = Partial<Omit<ExportRecord, keyof ExportKey>>;
+
+const KEY_SQL = 'workoutId = ? AND destination = ?';
+
+function encodeValues(fields: Partial<ExportRecord>): SqlValue[] {
+  return Object.values(fields).map((value) => (typeof value === 'boolean' ? Number(value) : value));
+}
+
+async function selectRecords(database: Database, conditionSql: string, values: SqlValue[]): Promise<ExportRecord[]> {
+  const rows = await database.getAllAsync<ExportRecord>(`SELECT * FROM exportRecords WHERE ${conditionSql}`, values);
+  return rows.map((row) => ({
+    ...row,
+    isAutoSync: Boolean(row.isAutoSync),
+    isManualAttempt: Boolean(row.isManualAttempt),
+  }));
+}
+
+export function getExportRecords(database: Database, workoutId: string): Promise<ExportRecord[]> {
+  return selectRecords(database, 'workoutId = ?', [workoutId]);
+}
+
+export async function getExportRecord(database: Database, key: ExportKey): Promise<ExportRecord | undefined> {
+  return (await selectRecords(database, KEY_SQL, [key.workoutId, key.destination]))[0];
+}
+
+/** The runner's own requests come first. */
+export function getPendingExports(database: Database, destination: SyncDestination): Promise<ExportRecord[]> {
+  return selectRecords(database, "status = 'pending' AND destination = ? ORDER BY isManualAttempt DESC, attemptedAt", [
+    destination,
+  ]);
+}
+
+/** Does nothing if the record exists, or if its workout is deleted or unfinished. */
+export async function insertExportRecord(
+  database: Database,
+  record: ExportKey & ExportUpdate & Pick<ExportRecord, 'status' | 'isAutoSync'>,
+): Promise<void> {
+  const columns = Object.keys(record);
+  await database.runAsync(
+    `INSERT INTO exportRecords (${columns.join()}) SELECT ${columns.map(() => '?').join()}
+      FROM workouts WHERE id = ? AND state = 'completed' ON CONFLICT DO NOTHING`,
+    [...encodeValues(record), record.workoutId],
+  );
+}
+
+/** Does nothing if `record` has been cancelled or replaced since it was read. */
+export async function updateExportRecord(
+  database: Database,
+  record: ExportRecord,
+  update: ExportUpdate,
+): Promise<void> {
+  const assignments = Object.keys(update).map((column) => `${column} = ?`);
+  await database.runAsync(`UPDATE exportRecords SET ${assignments.join()} WHERE ${KEY_SQL} AND idempotencyKey = ?`, [
+    ...encodeValues(update),
+    record.workoutId,
+    record.destination,
+    record.idempotencyKey,
+  ]);
+}
+
+export async function requeueFailedExports(database: Database): Promise<void> {
+  await database.runAsync(
+    `UPDATE exportRecords SET status = 'pending', error = NULL
+      WHERE status = 'failed' AND destination <> 'fit' AND automaticAttemptCount < ?`,
+    [MAX_AUTOMATIC_ATTEMPT_COUNT],
+  );
+}
+
+/** A record with a `remoteId` stays: the service has the file, and the id prevents a second upload. */
+export async function deleteUnsentExports(
+  database: Database,
+  destination: SyncDestination,
+  scope: 'all' | 'autoSync',
+): Promise<void> {
+  await database.runAsync(
+    `DELETE FROM exportRecords
+      WHERE status IN ('pending', 'failed') AND destination = ? AND remoteId IS NULL AND (isAutoSync OR ? = 'all')`,
+    [destination, scope],
+  );
+}
+
+/** The `t` of the workout's last stored sample, or 0. */
+export async function getRecordedSec(database: Database, workoutId: string): Promise<number> {
+  const [{ t }] = await database.getAllAsync<{ t: number | null }>(
+    `SELECT MAX(t) AS t FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL}`,
+    [workoutId],
+  );
+  return t ?? 0;
+}
