@@ -44,7 +44,7 @@ const ROW_HEIGHTS_EM: SizeWeights = { s: 5, m: 5.5, l: 6.5 };
 /** How much a tile's font size counts in an arrangement's score. */
 const SCORE_WEIGHTS: SizeWeights = { s: 1, m: 1, l: 7 };
 // Both favour aligned edges over slightly larger values. A mixed row holds a large tile and a smaller one.
-const MIXED_ROW_PENALTY = 1.5;
+const MIXED_ROW_PENALTY = 5;
 const SPLIT_PENALTY = 0.1;
 
 function sumValues<Item>(items: Item[], getValue: (item: Item) => number): number {

@@ -1,0 +1,49 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BackButton } from '@/components/shell/Header';
+import { SizedText } from '@/components/tiles/SizedText';
+import { TvButton } from '@/components/tv/TvButton';
+import { IconButton } from '@/components/ui/button';
+import { mergeClasses } from '@/lib/theme/mergeClasses';
+
+import type { LayoutSelection } from './useLayoutSelection';
+
+interface ActivityHeaderProps {
+  selection: LayoutSelection;
+  textScale: number;
+  /** Content that shares the row in landscape, where height is short. */
+  children: ReactNode;
+}
+
+export function ActivityHeader({ selection, textScale, children }: ActivityHeaderProps): ReactElement {
+  const { layout, layoutIndex, layoutCount, moveSelection } = selection;
+  return (
+    <View className={mergeClasses('flex-row items-center px-1', !children && 'min-h-[60px] border-b border-border')}>
+      <BackButton label="Minimise workout" icon={ChevronDown} />
+      {children && <View className="flex-1 pr-3">{children}</View>}
+      <View className={mergeClasses('flex-row items-center justify-center', children ? 'max-w-[30%]' : 'flex-1 pl-12')}>
+        <View className="shrink">
+          <SizedText
+            role="heading"
+            aria-level={1}
+            numberOfLines={1}
+            fontSize={(children ? 14 : 18) * textScale}
+            className="text-center font-semibold"
+          >
+            {layout.name}
+          </SizedText>
+          <SizedText fontSize={12 * textScale} className="text-center">
+            {`${layoutIndex + 1} of ${layoutCount}`}
+          </SizedText>
+        </View>
+        <IconButton label="Next screen" icon={ChevronRight} onPress={() => moveSelection(1)} />
+      </View>
+      <View className="min-w-12">
+        <TvButton />
+      </View>
+    </View>
+  );
+}

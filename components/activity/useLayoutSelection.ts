@@ -1,0 +1,34 @@
+import { create, useStore } from 'zustand';
+
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import { resolveLayouts } from '@/lib/layouts/resolveLayouts';
+import type { ScreenLayout } from '@/lib/layouts/screenLayout';
+import { selectTier } from '@/stores/entitlementStore';
+
+export interface LayoutSelection {
+  layout: ScreenLayout;
+  layoutIndex: number;
+  layoutCount: number;
+  /** Wraps around at both ends. */
+  moveSelection(offset: 1 | -1): void;
+}
+
+/** Layout ids by workout id. It outlives the screen, so that minimising keeps the choice. */
+const useSelectedLayoutIds = create<Record<string, string>>(() => ({}));
+
+export function useLayoutSelection(workoutId: string): LayoutSelection {
+  const runtime = useRuntime();
+  const layouts = resolveLayouts(useStore(runtime.layouts), useStore(runtime.entitlement, selectTier));
+  const layoutId = useSelectedLayoutIds((layoutIds) => layoutIds[workoutId]);
+  const layout = layouts.find(({ id }) => id === layoutId) ?? layouts[0];
+  const layoutIndex = layouts.indexOf(layout);
+  return {
+    layout,
+    layoutIndex,
+    layoutCount: layouts.length,
+    moveSelection(offset) {
+      const { id } = layouts[(layoutIndex + offset + layouts.length) % layouts.length];
+      useSelectedLayoutIds.setState({ [workoutId]: id }, true);
+    },
+  };
+}

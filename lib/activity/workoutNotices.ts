@@ -1,0 +1,65 @@
+import type { BluetoothState } from '@/lib/bluetooth/BleTransport';
+import type { DeviceKind } from '@/lib/bluetooth/types';
+import { formatWorkoutStatus } from '@/lib/metrics/metrics';
+import type { ConnectionState } from '@/stores/deviceStore';
+import type { LiveWorkout } from '@/stores/liveStore';
+
+export const DEVICE_LABELS: Record<DeviceKind, string> = { treadmill: 'Treadmill', hr: 'Heart-rate monitor' };
+
+const BLUETOOTH_TITLES: Partial<Record<BluetoothState, string>> = {
+  poweredOff: 'Bluetooth is off',
+  unauthorized: 'Bluetooth isn’t allowed',
+};
+
+type NoticeSource = Pick<
+  LiveWorkout,
+  'pauseReason' | 'areDevicesReleased' | 'droppedDevices' | 'isTreadmillSilent' | 'hasWriteError'
+>;
+
+export interface WorkoutNotice {
+  type: 'writeError' | 'pause' | 'bluetooth' | 'drop' | 'noData';
+  title: string;
+  detail: string;
+  /** The devices that the runner may replace or continue without. */
+  deviceKinds: readonly DeviceKind[];
+}
+
+/** The fields that notices depend on, none of which changes each second. */
+export function selectNoticeSource(workout: LiveWorkout): NoticeSource {
+  const { pauseReason, areDevicesReleased, droppedDevices, isTreadmillSilent, hasWriteError } = workout;
+  return { pauseReason, areDevicesReleased, droppedDevices, isTreadmillSilent, hasWriteError };
+}
+
+function describePause({ pauseReason, areDevicesReleased }: NoticeSource): string {
+  if (areDevicesReleased) return 'Resume to reconnect your devices';
+  return pauseReason === 'idle' ? 'Idle for 30 minutes · resumes when you move' : 'Timer stopped';
+}
+
+function findConnectionNotice(source: NoticeSource, connections: ConnectionState): WorkoutNotice | null {
+  const { droppedDevices: deviceKinds, pauseReason } = source;
+  if (source.areDevicesReleased) return null;
+  if (deviceKinds.length > 0) {
+    const names = deviceKinds.map((kind) => connections[kind]?.name ?? DEVICE_LABELS[kind]).join(', ');
+    const detail = pauseReason ? names : `${names} · timer still running`;
+    const bluetoothTitle = BLUETOOTH_TITLES[connections.bluetoothState];
+    if (bluetoothTitle) return { type: 'bluetooth', title: bluetoothTitle, detail, deviceKinds };
+    return { type: 'drop', title: formatWorkoutStatus({ state: 'interrupted' }), detail, deviceKinds };
+  }
+  if (!source.isTreadmillSilent || pauseReason) return null;
+  return { type: 'noData', title: 'No data from treadmill', detail: 'Timer still running', deviceKinds: ['treadmill'] };
+}
+
+/** What Activity's status strip shows, most urgent first. */
+export function listWorkoutNotices(source: NoticeSource, connections: ConnectionState): WorkoutNotice[] {
+  const notices: WorkoutNotice[] = [];
+  if (source.hasWriteError) {
+    const detail = 'Trying again · free some storage and keep Stillmile open';
+    notices.push({ type: 'writeError', title: 'Couldn’t save', detail, deviceKinds: [] });
+  }
+  if (source.pauseReason) {
+    const title = formatWorkoutStatus({ state: 'paused' });
+    notices.push({ type: 'pause', title, detail: describePause(source), deviceKinds: [] });
+  }
+  const connectionNotice = findConnectionNotice(source, connections);
+  return connectionNotice ? [...notices, connectionNotice] : notices;
+}
