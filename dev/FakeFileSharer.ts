@@ -1,7 +1,10 @@
-import type { FileSharer, SharedFile, WriteBytes } from '@/lib/export/FileSharer';
+import { DiskFullError, type FileSharer, type SharedFile, type WriteBytes } from '@/lib/export/FileSharer';
 
 /** Collects each shared file in memory and passes it to `onShare`. */
 export class FakeFileSharer implements FileSharer {
+  /** A file that grows past this size fails with `DiskFullError`. */
+  freeByteCount = Infinity;
+
   constructor(private readonly onShare: (file: File) => void) {}
 
   async shareFile(
@@ -9,7 +12,12 @@ export class FakeFileSharer implements FileSharer {
     writeContent: (writeBytes: WriteBytes) => Promise<void> | void,
   ): Promise<void> {
     const chunks: Uint8Array<ArrayBuffer>[] = [];
-    await writeContent((bytes) => chunks.push(bytes.slice()));
+    let byteCount = 0;
+    await writeContent((bytes) => {
+      byteCount += bytes.length;
+      if (byteCount > this.freeByteCount) throw new DiskFullError(name);
+      chunks.push(bytes.slice());
+    });
     this.onShare(new File(chunks, name, { type: mimeType }));
   }
 }

@@ -4,8 +4,8 @@ import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
 
 /** File systems allow 255 bytes, and Windows 260 characters for the whole path. */
 const MAX_TITLE_BYTE_COUNT = 160;
-/** Reserved in paths or URIs, control characters, unpaired surrogates and text direction overrides. */
-const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#\u0000-\u001f\u007f-\u009f\ud800-\udfff\u202a-\u202e\u2066-\u2069]/gu;
+/** Reserved in paths or rejected by java.net.URI; controls, unpaired surrogates and text direction overrides. */
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|%#[\]^`{}\u0000-\u001f\u007f-\u009f\ud800-\udfff\u202a-\u202e\u2066-\u2069]/gu;
 
 function truncateToBytes(text: string, maxByteCount: number): string {
   let byteCount = 0;

@@ -4,7 +4,8 @@ import type { WorkoutData } from '@/lib/workout/types';
 import type { FileSharer } from '../FileSharer';
 import { createBaseName } from './fileNames';
 
-const FIT_MIME_TYPE = 'application/vnd.ant.fit';
+/** Android lists the apps that accept the MIME type, and few declare application/vnd.ant.fit. */
+const FIT_MIME_TYPE = 'application/octet-stream';
 
 export interface FitFile {
   name: string;
