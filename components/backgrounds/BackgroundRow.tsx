@@ -1,7 +1,22 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ProRow } from '@/components/billing/ProGate';
 
+import { BackgroundPicker } from './BackgroundPicker';
+import { useBackground } from './useBackground';
+
 export function BackgroundRow(): ReactElement {
-  return <ProRow feature="backgrounds" label="Background" value="None" />;
+  const background = useBackground();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <ProRow
+        feature="backgrounds"
+        label="Background"
+        value={background?.name ?? 'None'}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && <BackgroundPicker onClose={() => setIsPickerOpen(false)} />}
+    </>
+  );
 }
