@@ -17,7 +17,16 @@ export function openWorkout(workoutId: string): void {
   router.navigate(`/workouts/${workoutId}`);
 }
 
-export function WorkoutCard({ workout, ...props }: { workout: Workout } & PressableProps): ReactElement {
+interface WorkoutCardProps extends Pick<PressableProps, 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'> {
+  workout: Workout;
+}
+
+export function WorkoutCard({
+  workout,
+  onPress = () => openWorkout(workout.id),
+  accessibilityActions,
+  onAccessibilityAction,
+}: WorkoutCardProps): ReactElement {
   const { distance, time, heartRate } = formatWorkoutStats(workout, useUnits());
   const stats = [distance, time, heartRate];
   const startTime = formatStartTime(workout, 'withoutYear');
@@ -26,9 +35,10 @@ export function WorkoutCard({ workout, ...props }: { workout: Workout } & Pressa
     <Pressable
       role="button"
       aria-label={[workout.title, startTime, ...spokenStats].join(', ')}
-      onPress={() => openWorkout(workout.id)}
+      accessibilityActions={accessibilityActions}
+      onAccessibilityAction={onAccessibilityAction}
+      onPress={onPress}
       className={`${CARD_CLASSES} active:bg-muted`}
-      {...props}
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">

@@ -91,10 +91,17 @@ export function useRefreshWorkouts(): () => void {
   return useCallback(() => void queryClient.invalidateQueries({ queryKey: queryKeys.workouts }), [queryClient]);
 }
 
-/** Refreshes no query, so that it can run on each keystroke. The caller refreshes when editing ends. */
+/** Refetches nothing, so that it can run on each keystroke. The caller refreshes the lists when editing ends. */
 export function useRenameWorkout(workoutId: string): UseMutationResult<void, Error, string> {
-  const { database } = useRuntime();
-  return useMutation({ mutationFn: (title) => renameWorkout(database, workoutId, title) });
+  const { database, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: (title) => renameWorkout(database, workoutId, title),
+    onSuccess: (_, title) =>
+      queryClient.setQueryData<Workout | null>(
+        queryKeys.workout(workoutId),
+        (workout) => workout && { ...workout, title },
+      ),
+  });
 }
 
 export function useDeleteWorkout(workoutId: string): UseMutationResult<void, Error, void> {

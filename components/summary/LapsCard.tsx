@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { hasDistance } from '@/components/history/formatWorkoutStats';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import {
+  formatCount,
+  formatDistance,
+  formatDuration,
+  formatHeartRate,
+  formatPace,
+  joinQuantity,
+  type Quantity,
+} from '@/lib/format/quantities';
+import type { Units } from '@/lib/format/units';
+import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
+import type { Lap, Workout } from '@/lib/workout/types';
+
+import { SectionCard } from './SectionCard';
+
+const INITIAL_LAP_COUNT = 12;
+const LAP_PAGE_SIZE = 100;
+const MAX_TABLE_FONT_SCALE = 1.15;
+
+interface LapCell {
+  label: string;
+  quantity: Quantity;
+}
+
+/** Omits the columns that the workout has no sensor for. */
+function formatLapCells(lap: Lap, workout: Workout, units: Units): LapCell[] {
+  return [
+    hasDistance(workout) && { label: 'Distance', quantity: formatDistance(lap.distanceM, units) },
+    { label: 'Time', quantity: formatDuration(lap.durationSec) },
+    hasDistance(workout) && { label: 'Pace', quantity: formatPace(lap.avgSpeedMps, units) },
+    workout.avgHr !== null && { label: 'Avg HR', quantity: formatHeartRate(lap.avgHr) },
+  ].filter((cell) => cell !== false);
+}
+
+function TableHeader({ cells }: { cells: LapCell[] }): ReactElement {
+  return (
+    <View aria-hidden className="flex-row pb-2">
+      <Text variant="caption" className="min-w-7">
+        Lap
+      </Text>
+      {cells.map(({ label, quantity }) => (
+        <Text key={label} variant="caption" className="flex-1 text-right">
+          {`${label}\n${quantity.unit}`}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function LapRow({
+  lapNumber,
+  cells,
+  isTable,
+}: {
+  lapNumber: number;
+  cells: LapCell[];
+  isTable: boolean;
+}): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[`Lap ${lapNumber}`, ...cells.map(({ quantity }) => quantity.spoken)].join(', ')}
+      className={`flex-row border-t border-border py-2 ${isTable ? '' : 'flex-wrap gap-x-4'}`}
+    >
+      <Text isTabular className={`text-sm font-semibold ${isTable ? 'min-w-7' : 'w-full'}`}>
+        {isTable ? lapNumber : `Lap ${lapNumber}`}
+      </Text>
+      {cells.map(({ label, quantity }) => (
+        <Text key={label} isTabular className={`text-sm ${isTable ? 'flex-1 text-right' : ''}`}>
+          {isTable ? quantity.value : joinQuantity(quantity)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function LapsCard({ workout, laps }: { workout: Workout; laps: Lap[] }): ReactElement | null {
+  const units = useUnits();
+  const isTable = useSystemState(({ fontScale }) => fontScale <= MAX_TABLE_FONT_SCALE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_LAP_COUNT);
+  const nextPageCount = Math.min(laps.length - visibleCount, LAP_PAGE_SIZE);
+  if (laps.length === 0) return null;
+  return (
+    <SectionCard title="Laps" caption={formatCount(laps.length, 'lap')}>
+      <View className="-mb-2">
+        {isTable && <TableHeader cells={formatLapCells(laps[0], workout, units)} />}
+        {laps.slice(0, visibleCount).map((lap) => (
+          <LapRow
+            key={lap.index}
+            lapNumber={lap.index + 1}
+            cells={formatLapCells(lap, workout, units)}
+            isTable={isTable}
+          />
+        ))}
+      </View>
+      {nextPageCount > 0 && (
+        <Button
+          variant="secondary"
+          label={`Show ${formatCount(nextPageCount, 'more lap')}`}
+          onPress={() => setVisibleCount(visibleCount + nextPageCount)}
+        />
+      )}
+    </SectionCard>
+  );
+}
