@@ -8,7 +8,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
 import { useRuntime } from '@/lib/hooks/useRuntime';
-import { startWorkout } from '@/lib/runtime/startWorkout';
+import { findStartBlocker, startWorkout } from '@/lib/runtime/startWorkout';
 import type { ConnectionState } from '@/stores/deviceStore';
 
 function describeNextStep({ bluetoothState, treadmill }: ConnectionState): string {
@@ -30,8 +30,9 @@ export function PendingStartView(): ReactElement {
   // Only in focus: in Devices the runner may try a neighbour's treadmill before the right one.
   useFocusEffect(
     useCallback(() => {
-      if (isConnected) startRecording();
-    }, [isConnected, startRecording]),
+      // A blocked start leads to Upgrade without the wait.
+      if (isConnected || findStartBlocker(runtime)) startRecording();
+    }, [isConnected, runtime, startRecording]),
   );
 
   return (

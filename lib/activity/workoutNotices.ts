@@ -31,7 +31,7 @@ export function selectNoticeSource(workout: LiveWorkout): NoticeSource {
 }
 
 function describePause({ pauseReason, areDevicesReleased }: NoticeSource): string {
-  if (areDevicesReleased) return 'Resume to reconnect your devices';
+  if (areDevicesReleased) return 'Tap Resume to carry on, or finish';
   return pauseReason === 'idle' ? 'Idle for 30 minutes · resumes when you move' : 'Timer stopped';
 }
 

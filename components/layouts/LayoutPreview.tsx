@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TileGrid } from '@/components/tiles/TileGrid';
+import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
+import type { Tile } from '@/lib/layouts/screenLayout';
+
+/** The grid's size on a typical phone and on a TV, before scaling. */
+const GRID_SIZES = {
+  Portrait: { width: 358, height: 500 },
+  Landscape: { width: 600, height: 280 },
+  TV: { width: 864, height: 380 },
+};
+
+export type PreviewMode = keyof typeof GRID_SIZES;
+
+/** The real grid, scaled down to fit its parent. */
+export function LayoutPreview({ tiles, mode }: { tiles: Tile[]; mode: PreviewMode }): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  const { width, height } = GRID_SIZES[mode];
+  const scale = size && Math.min(size.width / width, size.height / height);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${mode} preview`}
+      className="flex-1 items-center justify-center"
+      onLayout={handleLayout}
+    >
+      {scale !== null && (
+        <View aria-hidden className="absolute" style={{ width: width * scale, height: height * scale }}>
+          <TileGrid tiles={tiles} scale={scale} />
+        </View>
+      )}
+    </View>
+  );
+}
