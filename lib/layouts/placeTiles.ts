@@ -39,6 +39,8 @@ const AREA_WEIGHTS: SizeWeights[] = [
   { s: 1, m: 1.15, l: 1.5 },
   { s: 1, m: 1, l: 1 },
 ];
+/** Widens the pane of a large tile, whose width limits its value. */
+const LARGE_PANE_FACTOR = 1.4;
 /** Row heights of a scrolling grid, in multiples of the caption's font size. */
 const ROW_HEIGHTS_EM: SizeWeights = { s: 5, m: 5.5, l: 6.5 };
 /** How much a tile's font size counts in an arrangement's score. */
@@ -97,8 +99,8 @@ function placeRows(
     const row = rows[rowIndex];
     const tileWeights = row.map(({ size }) => widthWeights[size]);
     return divideLength(pane.left, pane.width, tileWeights).map(([left, width], index) => {
-      const frame = { left, top, width, height };
-      return { ...row[index], ...frame, ...computeTileText(frame, limits.captionFontSize) };
+      const tile = { ...row[index], left, top, width, height };
+      return { ...tile, ...computeTileText(tile, limits.captionFontSize) };
     });
   });
 }
@@ -125,7 +127,9 @@ function arrangeViewport(tiles: Tile[], weights: SizeWeights, viewport: Frame, l
   for (let splitIndex = 1; viewport.width > viewport.height && splitIndex < tiles.length; splitIndex += 1) {
     if (isLarge(tiles[splitIndex - 1]) === isLarge(tiles[splitIndex])) continue;
     const groups = [tiles.slice(0, splitIndex), tiles.slice(splitIndex)];
-    const groupWeights = groups.map((group) => sumValues(group, ({ size }) => weights[size]));
+    const groupWeights = groups.map((group) =>
+      sumValues(group, (tile) => weights[tile.size] * (isLarge(tile) ? LARGE_PANE_FACTOR : 1)),
+    );
     const [first, second] = divideLength(0, viewport.width, groupWeights).map(([left, width], index) =>
       arrangePane(groups[index], weights, { ...viewport, left, width }, limits),
     );
