@@ -1,4 +1,10 @@
-import type { Advertisement, BleConnection, BleTransport, BluetoothState } from '@/lib/bluetooth/BleTransport';
+import type {
+  Advertisement,
+  BleConnection,
+  BleTransport,
+  BluetoothState,
+  ScanFailure,
+} from '@/lib/bluetooth/BleTransport';
 import { FITNESS_MACHINE_FEATURE, HEART_RATE_MEASUREMENT, SERVICE_IDS, TREADMILL_DATA } from '@/lib/bluetooth/gatt';
 import type { DeviceKind } from '@/lib/bluetooth/types';
 import type { Unsubscribe } from '@/lib/services/types';
@@ -27,6 +33,8 @@ export function createFakePeripheral(kind: DeviceKind, deviceId: string, name: s
 export class FakeBle implements BleTransport {
   /** A request for a device that is out of range stays pending on iOS and is rejected on Android. */
   platform: 'ios' | 'android' = 'ios';
+  /** While set, a scan fails as it starts. */
+  scanFailure: ScanFailure | null = null;
   private state: BluetoothState = 'poweredOn';
   private readonly peripherals = new Map<string, FakePeripheral>();
   private readonly featureValues = new Map<string, Uint8Array>();
@@ -34,9 +42,7 @@ export class FakeBle implements BleTransport {
   private readonly stateListeners = new Set<(state: BluetoothState) => void>();
   private readonly scanners = new Set<(peripheral: FakePeripheral) => void>();
 
-  async requestPermission(): Promise<boolean> {
-    return this.state !== 'unauthorized';
-  }
+  async requestPermission(): Promise<void> {}
 
   subscribeToState(listener: (state: BluetoothState) => void): Unsubscribe {
     this.stateListeners.add(listener);
@@ -44,10 +50,19 @@ export class FakeBle implements BleTransport {
     return () => this.stateListeners.delete(listener);
   }
 
-  startScan(serviceIds: string[] | null, onAdvertisement: (advertisement: Advertisement) => void): Unsubscribe {
+  startScan(
+    serviceIds: string[] | null,
+    onAdvertisement: (advertisement: Advertisement) => void,
+    onFailure: (failure: ScanFailure) => void,
+  ): Unsubscribe {
+    if (this.scanFailure) {
+      void Promise.resolve(this.scanFailure).then(onFailure);
+      return () => undefined;
+    }
     const scanner = (peripheral: FakePeripheral): void => {
       const isMatch = serviceIds?.some((serviceId) => peripheral.serviceIds.includes(serviceId)) ?? true;
-      if (isMatch && peripheral.isInRange && this.state === 'poweredOn') onAdvertisement(peripheral);
+      const isAdvertising = peripheral.isInRange && !this.isConnected(peripheral.deviceId);
+      if (isMatch && isAdvertising && this.state === 'poweredOn') onAdvertisement(peripheral);
     };
     this.scanners.add(scanner);
     this.peripherals.forEach(scanner);
@@ -76,6 +91,10 @@ export class FakeBle implements BleTransport {
 
   disconnectDevice(deviceId: string): void {
     this.clients.delete(deviceId);
+  }
+
+  async readRssi(deviceId: string): Promise<number | null> {
+    return this.peripherals.get(deviceId)?.rssi ?? null;
   }
 
   /** What the system does when the app's process ends. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { BluetoothState } from '@/lib/bluetooth/BleTransport';
-import type { DeviceKind } from '@/lib/bluetooth/types';
+import type { BluetoothState, ScanFailure } from '@/lib/bluetooth/BleTransport';
+import { type AdvertisedKind, CAPABILITIES, type DeviceIdentity } from '@/lib/bluetooth/types';
 import type { KeyValueStore } from '@/lib/services/types';
 
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
@@ -13,7 +13,7 @@ const deviceSchema = z.object({
   name: z.string(),
   lastConnectedAt: z.number().nullable(),
   preferred: z.boolean(),
-  capabilities: z.array(z.string()),
+  capabilities: z.array(z.enum(CAPABILITIES)).catch([]),
 });
 
 export type Device = z.infer<typeof deviceSchema>;
@@ -26,13 +26,44 @@ export interface DeviceConnection {
   deviceId: string;
   name: string;
   status: 'connecting' | 'connected';
+  /** The device has not answered for 15 seconds. The app keeps trying. */
+  isOverdue: boolean;
 }
 
+export type ConnectionFailure = 'incompatible' | 'unreachable';
+
 /** A kind is null while the app neither holds nor seeks a connection to one. */
-export interface ConnectionState extends Record<DeviceKind, DeviceConnection | null> {
+export interface ConnectionState extends Record<AdvertisedKind, DeviceConnection | null> {
   bluetoothState: BluetoothState;
+  /** Why the app gave up on the device that the runner chose last. */
+  failure: { deviceId: string; reason: ConnectionFailure } | null;
 }
 
 export function createConnectionStore(): StoreApi<ConnectionState> {
-  return createStore<ConnectionState>(() => ({ bluetoothState: 'unknown', treadmill: null, hr: null }));
+  return createStore<ConnectionState>(() => ({
+    bluetoothState: 'unknown',
+    treadmill: null,
+    hr: null,
+    unknown: null,
+    failure: null,
+  }));
+}
+
+export interface ScanResult extends DeviceIdentity {
+  /** In dBm. */
+  rssi: number | null;
+  /** The first `rssi`, as a sort key that does not move a row under the runner's finger. */
+  initialRssi: number | null;
+}
+
+export interface ScanState {
+  status: 'idle' | 'requestingPermission' | 'scanning' | ScanFailure;
+  /** In order of discovery. */
+  results: ScanResult[];
+  /** The scan has run long enough to have found any device in range. */
+  isSettled: boolean;
+}
+
+export function createScanStore(): StoreApi<ScanState> {
+  return createStore<ScanState>(() => ({ status: 'idle', results: [], isSettled: false }));
 }

@@ -5,6 +5,8 @@ import { Screen } from '@/components/shell/Screen';
 import { Wordmark } from '@/components/shell/Wordmark';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 
+import { DeviceChips } from './DeviceChips';
+import { LastWorkout } from './LastWorkout';
 import { RecoveryBanner } from './RecoveryBanner';
 import { StartButton } from './StartButton';
 
@@ -12,8 +14,10 @@ export function HomeScreen(): ReactElement {
   const recoverableWorkout = useLiveState((state) => state.recoverableWorkout);
   return (
     <Screen isTab title={<Wordmark />}>
+      <DeviceChips />
       {recoverableWorkout ? <RecoveryBanner workout={recoverableWorkout} /> : <StartButton />}
       <FreeStartsRow />
+      <LastWorkout />
     </Screen>
   );
 }

@@ -3,17 +3,18 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatWorkoutStats } from '@/components/history/formatWorkoutStats';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { StatGrid } from '@/components/ui/stat';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDistance, formatDuration } from '@/lib/format/quantities';
+import { formatStartTime } from '@/lib/format/dates';
 import { useRuntime, useUnits } from '@/lib/hooks/useRuntime';
 import type { Workout } from '@/lib/workout/types';
 
 export function RecoveryBanner({ workout }: { workout: Workout }): ReactElement {
   const { recorder } = useRuntime();
-  const units = useUnits();
+  const { distance, time, heartRate } = formatWorkoutStats(workout, useUnits());
   const finishMutation = useMutation({
     mutationFn: () => recorder.finishWorkout(),
     onSuccess: () => router.navigate(`/summary/${workout.id}`),
@@ -28,15 +29,12 @@ export function RecoveryBanner({ workout }: { workout: Workout }): ReactElement 
     <Card className="border-warning">
       <View>
         <Heading>Unfinished workout</Heading>
-        <Text variant="muted">Stillmile closed during this workout. Everything up to then is safe.</Text>
+        <Text variant="muted">{formatStartTime(workout, 'withoutYear')}</Text>
       </View>
-      <StatGrid
-        size="large"
-        stats={[
-          { label: 'Distance', quantity: formatDistance(workout.distanceM, units) },
-          { label: 'Time', quantity: formatDuration(workout.durationSec) },
-        ]}
-      />
+      <StatGrid stats={[distance, time, heartRate]} />
+      <Text className="text-sm">
+        Stillmile closed during this workout. Carry on with it, or finish and keep what was recorded.
+      </Text>
       {finishMutation.isError && (
         <Text role="alert" variant="error">
           Couldn’t save this workout. Nothing is lost. Free some storage, then tap Finish again.

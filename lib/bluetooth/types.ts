@@ -2,6 +2,22 @@ export type DeviceKind = 'treadmill' | 'hr';
 
 export const DEVICE_KINDS: readonly DeviceKind[] = ['treadmill', 'hr'];
 
+/** `unknown`: the device advertises neither service, so only its characteristics can tell its kind. */
+export type AdvertisedKind = DeviceKind | 'unknown';
+
+export const ADVERTISED_KINDS: readonly AdvertisedKind[] = [...DEVICE_KINDS, 'unknown'];
+
+export interface DeviceIdentity {
+  id: string;
+  kind: AdvertisedKind;
+  name: string;
+}
+
+/** Every treadmill reports speed, so an empty list of capabilities means that they are not known yet. */
+export const CAPABILITIES = ['speed', 'distance', 'incline', 'energy'] as const;
+
+export type Capability = (typeof CAPABILITIES)[number];
+
 /** A key is absent when the packet lacks the field, and null when the packet marks it as not available. */
 export interface TreadmillReading {
   speedMps?: number | null;
@@ -14,7 +30,7 @@ export interface TreadmillReading {
 
 export type DeviceEvent =
   | { type: 'connected'; kind: DeviceKind; deviceId: string }
-  /** `isIntentional` is true when the runner disconnected, forgot or replaced the device. */
+  /** `isIntentional` is true when the runner disconnected or forgot the device. */
   | { type: 'disconnected'; kind: DeviceKind; isIntentional: boolean }
   /** One whole Treadmill Data record, with its More Data fragments merged. */
   | { type: 'treadmillRecord'; reading: TreadmillReading }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { WorkoutCard } from '@/components/history/WorkoutCard';
+import { ErrorMessage, LoadingMessage } from '@/components/ui/state-message';
+import { Heading } from '@/components/ui/text';
+import { useLiveState } from '@/lib/hooks/useRuntime';
+import { useLastWorkout } from '@/lib/hooks/useWorkouts';
+
+import { FirstWorkoutGuide } from './FirstWorkoutGuide';
+
+export function LastWorkout(): ReactElement | null {
+  const { data: workout, isPending, isError, refetch } = useLastWorkout();
+  const hasUnfinishedWorkout = useLiveState((state) => state.workout !== null || state.recoverableWorkout !== null);
+  if (isPending) return <LoadingMessage label="Loading your last workout…" />;
+  if (isError)
+    return (
+      <ErrorMessage
+        title="Couldn’t load your last workout"
+        description="Nothing has been changed or deleted."
+        onRetry={refetch}
+      />
+    );
+  if (!workout) return hasUnfinishedWorkout ? null : <FirstWorkoutGuide />;
+  return (
+    <View className="gap-3">
+      <Heading>Last workout</Heading>
+      <WorkoutCard workout={workout} />
+    </View>
+  );
+}
