@@ -1,0 +1,84 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './fixtures';
+
+test('shows the first-run guide, then live chips and the last workout', async ({ app, page }) => {
+  await expect(page.getByRole('heading', { name: 'Your first workout' })).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await app.pairDevices();
+  await expect(page.getByRole('button', { name: /^Treadmill, Home treadmill/ })).toContainText('10.8 km/h');
+  await expect(page.getByRole('button', { name: /^Heart rate, Chest strap/ })).toContainText('143 bpm');
+  const workoutId = await app.insertWorkout();
+  await app.pressButton(/Time 30 minutes/);
+  await expect(page).toHaveURL(`/workouts/${workoutId}`);
+});
+
+test('a double tap starts one workout, and the button then returns to it', async ({ app, page }) => {
+  await app.pairDevices();
+  await page.getByRole('button', { name: 'Start workout' }).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await expect(page).toHaveURL('/activity');
+  await page.goBack();
+  await app.pressButton('Back to workout');
+  await expect(page).toHaveURL('/activity');
+  expect(await app.queryDatabase('SELECT state FROM workouts')).toEqual([{ state: 'recording' }]);
+});
+
+test('creates no workout while no treadmill is connected', async ({ app, page }) => {
+  await app.pressButton('Start workout');
+  await expect(page).toHaveURL('/activity?start=1');
+  expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
+});
+
+test('asks which of several treadmills to use, nearest first', async ({ app, page }) => {
+  const addGymTreadmill = () =>
+    page.evaluate(() =>
+      simulator.services.bluetooth.setPeripheral({
+        deviceId: 'gym',
+        name: 'Gym treadmill',
+        rssi: -35,
+        serviceIds: ['1826'],
+        characteristicIds: ['2acd'],
+        isInRange: true,
+      }),
+    );
+  await addGymTreadmill();
+  await app.pressButton('Find my devices');
+  await app.pressButton(/^Gym treadmill,/);
+  await app.pressButton(/^Home treadmill/);
+  await expect(page.getByText('Remembered')).toHaveCount(2);
+  await app.launchApp();
+  await addGymTreadmill();
+  await app.pressButton('Start workout');
+  await expect(page.getByRole('dialog').getByRole('button', { name: /signal$/ })).toHaveText([/^Gym/, /^Home/]);
+  expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
+  await app.pressButton(/^Gym treadmill,/);
+  await expect.poll(() => app.queryDatabase('SELECT treadmillId FROM workouts')).toEqual([{ treadmillId: 'gym' }]);
+});
+
+test.describe('recovery banner', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.pairDevices();
+    await app.pressButton('Start workout');
+    await app.fastForward(60);
+    await app.launchApp();
+  });
+
+  test('resumes the workout', async ({ app, page }) => {
+    await expect(page.getByLabel('Distance 0.18 kilometres')).toBeVisible();
+    await app.pressButton('Resume');
+    await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
+  });
+
+  test('shows a failed Finish, which can be repeated', async ({ app, page }) => {
+    await app.queryDatabase('PRAGMA query_only = ON');
+    await app.pressButton('Finish');
+    await expect(page.getByRole('alert')).toContainText('Couldn’t save this workout');
+    await app.queryDatabase('PRAGMA query_only = OFF');
+    await app.pressButton('Finish');
+    await expect(page).toHaveURL(/\/summary\//);
+    expect(await app.queryDatabase('SELECT state FROM workouts')).toEqual([{ state: 'completed' }]);
+  });
+});
