@@ -11,6 +11,9 @@ const SOURCES = {
       #if compiler(>=6.4)
       print(id)
       #endif
+      for value in try await loadValues() {
+        print(value)
+      }
     }.runOnQueue(.main)
   }
 }

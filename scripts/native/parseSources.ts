@@ -6,9 +6,11 @@ export type NativeLanguage = 'swift' | 'kotlin';
 
 registerDynamicLanguage({ swift, kotlin });
 
+/** The grammar rejects these in some valid positions, such as `for item in try await load() {`. */
+const IGNORED_SWIFT_SYNTAX = /^[ \t]*#(if|elseif|else|endif)\b.*$|\btry await /gm;
+
 function parseNativeSource(language: NativeLanguage, source: string): SgNode {
-  // The grammar rejects some valid positions of Swift's compiler directives. Without them, every branch is parsed.
-  return parse(language, source.replace(/^[ \t]*#(if|elseif|else|endif)\b.*$/gm, '')).root();
+  return parse(language, language === 'swift' ? source.replace(IGNORED_SWIFT_SYNTAX, '') : source).root();
 }
 
 /** ERROR nodes and zero-width leaves, which stand for tree-sitter's MISSING tokens. */
