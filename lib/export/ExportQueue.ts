@@ -61,7 +61,9 @@ export class ExportQueue {
 
   /** Called when Summary is left: what auto-sync queued for the workout may now be sent. */
   releaseAutoSync(workoutId: string): void {
-    if (this.heldWorkoutIds.delete(workoutId)) this.processExports();
+    if (!this.heldWorkoutIds.delete(workoutId)) return;
+    this.processExports();
+    void this.invalidateRecords();
   }
 
   isExportHeld({ isAutoSync, workoutId }: ExportRecord): boolean {

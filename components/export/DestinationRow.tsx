@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import type { ColorToken } from '@/lib/theme/palette';
+
+import type { ExportDescription } from './describeExport';
+
+const STATE_ICONS: Partial<Record<ExportDescription['state'], { as: LucideIcon; color: ColorToken }>> = {
+  held: { as: Clock, color: 'mutedForeground' },
+  waiting: { as: Clock, color: 'mutedForeground' },
+  sent: { as: CircleCheck, color: 'success' },
+  failed: { as: CircleAlert, color: 'destructiveText' },
+};
+
+interface DestinationRowProps {
+  name: string;
+  description: ExportDescription;
+  /** Shown under the hint. */
+  link?: ReactNode;
+  /** The row's button. */
+  children: ReactNode;
+}
+
+export function DestinationRow({ name, description, link, children }: DestinationRowProps): ReactElement {
+  const { system } = useRuntime().services;
+  const { state, text, hint } = description;
+  const icon = STATE_ICONS[state];
+  const previousText = useRef(text);
+  useEffect(() => {
+    if (text !== previousText.current) system.announceMessage(`${name}: ${text}`);
+    previousText.current = text;
+  }, [name, system, text]);
+
+  return (
+    <View role="group" aria-label={name} className="gap-1 border-t border-border px-4 py-3">
+      <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="shrink grow basis-28">
+          <Text>{name}</Text>
+          <View className="flex-row items-center gap-1.5">
+            {icon && <Icon {...icon} size={16} />}
+            <Text variant={state === 'failed' ? 'error' : 'muted'} className="shrink">
+              {text}
+            </Text>
+          </View>
+        </View>
+        {children}
+      </View>
+      {hint !== undefined && <Text variant="muted">{hint}</Text>}
+      {link}
+    </View>
+  );
+}
