@@ -23,7 +23,7 @@ export function SubscriptionSection(): ReactElement {
           description={describePeriodEnd(entitlement, runtime.services.clock.getEpochMs())}
         />
       ) : (
-        <ListRow label="Plan" value="Free" description="Upgrade for unlimited workouts" onPress={openUpgrade} />
+        <ListRow label="Plan" value="Free" onPress={openUpgrade} />
       )}
       <ListRow
         label="Restore purchases"

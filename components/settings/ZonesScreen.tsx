@@ -64,26 +64,20 @@ function ZonesForm(): ReactElement {
       </Text>
       <ListSection>
         {fields.map(({ error }, index) => (
-          <View key={index} className="flex-row gap-3 border-t border-border px-4 py-3">
+          <View key={index} className="flex-row gap-3 border-t border-border px-4 py-2">
             <View className="w-1.5 rounded-full" style={{ backgroundColor: palette[ZONE_COLOR_TOKENS[index + 1]] }} />
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-              <TextField
-                className="grow basis-40"
-                label={`Zone ${index + 1} starts at`}
-                suffix="%"
-                inputMode="numeric"
-                selectTextOnFocus
-                value={texts[index]}
-                error={status === 'rejected' ? error : null}
-                onChangeText={(text) =>
-                  setTexts(texts.map((other, otherIndex) => (otherIndex === index ? text : other)))
-                }
-                onSubmitEditing={submitForm}
-              />
-              <Text isTabular className="min-w-[7.5rem] max-w-full font-semibold">
-                {describeZoneRange(fields, index, maxHr)}
-              </Text>
-            </View>
+            <TextField
+              className="flex-1"
+              label={`Zone ${index + 1} starts at`}
+              suffix="%"
+              hint={describeZoneRange(fields, index, maxHr)}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={texts[index]}
+              error={status === 'rejected' ? error : null}
+              onChangeText={(text) => setTexts(texts.map((other, otherIndex) => (otherIndex === index ? text : other)))}
+              onSubmitEditing={submitForm}
+            />
           </View>
         ))}
       </ListSection>

@@ -27,7 +27,7 @@ test.each([
 ])('parses %j as %d', (text, expected) => expect(parseDecimal(text).value).toBe(expected));
 
 test.each([
-  ['1,000', '1,000 could mean 1000 or 1. Type it without the comma.'],
+  ['1,000', '1,000 could mean 1000 or 1. Type the one you mean.'],
   ['１，６０９', '1,609 could mean 1609 or 1.609.'],
   ['  ', 'Enter a number'],
   ['1 000', 'thousands separators'],

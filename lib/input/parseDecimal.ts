@@ -27,7 +27,7 @@ function normalizeText(text: string): string {
 function findSyntaxError(text: string): string | null {
   if (text === '') return 'Enter a number';
   if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(text)) {
-    return `${text} could mean ${text.replace(',', '')} or ${Number(text.replace(',', '.'))}. Type it without the comma.`;
+    return `${text} could mean ${text.replace(',', '')} or ${Number(text.replace(',', '.'))}. Type the one you mean.`;
   }
   if (/^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/.test(text)) return null;
   return /^\d[\d.,'\s]*$/.test(text)
