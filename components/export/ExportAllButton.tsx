@@ -19,12 +19,18 @@ type ExportState =
 function describeProgress(progress?: ArchiveProgress): { description: string; fraction: number } {
   if (!progress) return { description: 'Getting ready…', fraction: 0 };
   const { completedCount, totalCount } = progress;
-  return { description: `${completedCount} of ${formatCount(totalCount, 'workout')}`, fraction: completedCount / totalCount };
+  return {
+    description: `${completedCount} of ${formatCount(totalCount, 'workout')}`,
+    fraction: completedCount / totalCount,
+  };
 }
 
 function describeFailure(error: unknown): { title: string; description: string } {
   return error instanceof DiskFullError
-    ? { title: 'Your phone’s storage is full', description: 'Nothing was exported, and your workouts are safe. Free up some space, then try again.' }
+    ? {
+        title: 'Your phone’s storage is full',
+        description: 'Nothing was exported, and your workouts are safe. Free up some space, then try again.',
+      }
     : { title: 'Couldn’t export your workouts', description: 'Nothing was exported, and your workouts are safe.' };
 }
 

@@ -2,8 +2,8 @@ import { deflateSync, Zip, ZipPassThrough } from 'fflate';
 
 import type { Database } from '@/lib/db/Database';
 import { getWorkoutData } from '@/lib/db/workoutData';
-import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import { encodeFitFile } from '@/lib/fit/encodeFitFile';
+import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 
 import type { WriteBytes } from '../FileSharer';
 import { createBaseName, createNameDeduplicator } from './fileNames';
