@@ -1,14 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { parseArgs } from 'node:util';
+import { runReplay } from './runReplay';
 
-import { replayTrace } from './replayTrace';
-import { parseTrace } from '../trace/parseTrace';
-
-async function runReplay(): Promise<void> {
-  const { positionals } = parseArgs({ options: { json: { type: 'boolean' } }, allowPositionals: true });
-  for (const path of positionals) {
-    console.log(JSON.stringify(await replayTrace(parseTrace(new TextDecoder().decode(readFileSync(path))))));
-  }
-}
-
-void runReplay();
+void runReplay(process.argv.slice(2), console).then((exitCode) => {
+  process.exitCode = exitCode;
+});

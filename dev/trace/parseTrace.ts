@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const MAX_TRACE_DURATION_MS = 7 * 24 * 3_600_000;
+const MAX_TRACE_SIZE_MB = 100;
 
 const tMs = z.number().min(0).max(MAX_TRACE_DURATION_MS, `must be at most ${MAX_TRACE_DURATION_MS} (7 days)`);
 const device = z.enum(['treadmill', 'hr']);
@@ -22,18 +23,45 @@ const eventSchema = z.discriminatedUnion('type', [
 
 export type TraceEvent = z.infer<typeof eventSchema>;
 
+export function assertTraceSize(byteCount: number): void {
+  const sizeMb = Math.ceil(byteCount / 1e6);
+  if (sizeMb > MAX_TRACE_SIZE_MB)
+    throw new Error(`file size must be at most ${MAX_TRACE_SIZE_MB} MB, got ${sizeMb} MB`);
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new Error(`invalid JSON: ${(error as SyntaxError).message.replace(/\s+/g, ' ')}`);
+  }
+}
+
+function assertEventOrder(events: readonly TraceEvent[]): void {
+  let isKilled = false;
+  let previousMs = 0;
+  for (const [index, event] of events.entries()) {
+    if (event.tMs < previousMs)
+      throw new Error(`events.${index}.tMs: must be at least ${previousMs}, got ${event.tMs}`);
+    previousMs = event.tMs;
+    if ('device' in event) continue;
+    if (isKilled !== (event.type === 'relaunch')) {
+      const cause = isKilled ? `${event.type} follows a kill with no relaunch` : 'relaunch must follow a kill';
+      throw new Error(`events.${index}.type: ${cause}`);
+    }
+    isKilled = event.type === 'kill';
+  }
+}
+
 /** Throws an error whose message names the first invalid field. */
 export function parseTrace(text: string): TraceEvent[] {
-  const result = z.object({ events: z.array(eventSchema) }).safeParse(JSON.parse(text));
+  const result = z.object({ events: z.array(eventSchema) }).safeParse(parseJson(text));
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
     throw new Error(`${path.join('.') || 'trace'}: ${message}`);
   }
-  const { events } = result.data;
-  const index = events.findIndex((event, eventIndex) => eventIndex > 0 && event.tMs < events[eventIndex - 1].tMs);
-  if (index >= 0)
-    throw new Error(`events.${index}.tMs: must be at least ${events[index - 1].tMs}, got ${events[index].tMs}`);
-  return events;
+  assertEventOrder(result.data.events);
+  return result.data.events;
 }
 
 export function decodeHex(hexText: string): Uint8Array {
