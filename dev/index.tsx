@@ -1,18 +1,17 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/components/shell/AppRoot';
 import { registerRootComponent } from 'expo';
-import { View } from 'react-native';
 
+import { SimulatorPage } from './panel/SimulatorPage';
+import { acquireTabLock, followBrowserSettings } from './simulator/browser';
 import { Simulator } from './simulator/Simulator';
 
 const simulator = new Simulator();
 // Browser tests drive the stand-ins through this handle.
 Object.assign(window, { simulator });
-void simulator.startSimulation();
+followBrowserSettings(simulator.services.system);
 
-registerRootComponent(() => (
-  <View className="flex-1">
-    <AppRoot runtime={simulator.runtime} />
-  </View>
-));
+const tabLock = acquireTabLock();
+void tabLock.then((isAcquired) => (isAcquired ? simulator.startSimulation() : undefined));
+
+registerRootComponent(() => <SimulatorPage simulator={simulator} tabLock={tabLock} />);

@@ -2,6 +2,7 @@ import type { FakeSystem } from '../FakeSystem';
 
 const DEFAULT_FONT_SIZE_PX = 16;
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+const TAB_LOCK_NAME = 'simulator';
 
 function followMediaQuery(query: string, onChange: (isMatch: boolean) => void): void {
   const mediaQuery = matchMedia(query);
@@ -31,4 +32,19 @@ export function downloadFile(file: File): void {
   const href = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
+}
+
+/** The browser gives the database file to one tab. In any other this resolves false, and reloads once it is free. */
+export function acquireTabLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    void navigator.locks.request(TAB_LOCK_NAME, { ifAvailable: true }, (lock) => {
+      resolve(lock !== null);
+      // A lock is held until the callback's promise settles.
+      return lock ? new Promise(() => undefined) : navigator.locks.request(TAB_LOCK_NAME, () => location.reload());
+    });
+  });
+}
+
+export function setFontScale(fontScale: number): void {
+  document.documentElement.style.fontSize = `${fontScale * DEFAULT_FONT_SIZE_PX}px`;
 }
