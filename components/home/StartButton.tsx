@@ -16,14 +16,18 @@ export function StartButton(): ReactElement {
   const hasWorkout = useLiveState((state) => state.workout !== null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  function beginRecording(): void {
+    if (startWorkout(runtime) === 'startLimit') openUpgrade();
+    else router.navigate('/activity');
+  }
+
   function handleStart(): void {
     const blocker = findStartBlocker(runtime);
     if (blocker === 'startLimit') return openUpgrade();
     if (blocker === 'unfinishedWorkout') return router.navigate('/activity');
     if (devices.isTreadmillChoiceRequired()) return setIsPickerOpen(true);
     if (devices.connections.getState().treadmill?.status !== 'connected') return router.navigate('/activity?start=1');
-    startWorkout(runtime);
-    router.navigate('/activity');
+    beginRecording();
   }
 
   function selectTreadmill(treadmill: DeviceIdentity): void {
@@ -32,10 +36,18 @@ export function StartButton(): ReactElement {
     handleStart();
   }
 
+  function skipTreadmill(): void {
+    setIsPickerOpen(false);
+    devices.disconnectDevice('treadmill');
+    beginRecording();
+  }
+
   return (
     <>
       <Button size="large" icon={Play} label={hasWorkout ? 'Back to workout' : 'Start workout'} onPress={handleStart} />
-      {isPickerOpen && <TreadmillPicker onSelect={selectTreadmill} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <TreadmillPicker onSelect={selectTreadmill} onSkip={skipTreadmill} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }

@@ -12,10 +12,11 @@ import { useDeviceScan } from '@/lib/hooks/useDeviceScan';
 
 interface TreadmillPickerProps {
   onSelect: (treadmill: DeviceIdentity) => void;
+  onSkip: () => void;
   onClose: () => void;
 }
 
-export function TreadmillPicker({ onSelect, onClose }: TreadmillPickerProps): ReactElement {
+export function TreadmillPicker({ onSelect, onSkip, onClose }: TreadmillPickerProps): ReactElement {
   const treadmills = listTreadmillChoices(useDeviceScan());
 
   function openDevices(): void {
@@ -34,6 +35,7 @@ export function TreadmillPicker({ onSelect, onClose }: TreadmillPickerProps): Re
         <Button className="grow" variant="outline" label="Cancel" onPress={onClose} />
         <Button className="grow" variant="outline" label="Another treadmill" onPress={openDevices} />
       </DialogActions>
+      <Button variant="link" label="Start without a treadmill" onPress={onSkip} />
     </Dialog>
   );
 }

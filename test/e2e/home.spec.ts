@@ -28,34 +28,45 @@ test('a double tap starts one workout, and the button then returns to it', async
 
 test('creates no workout while no treadmill is connected', async ({ app, page }) => {
   await app.pressButton('Start workout');
-  await expect(page).toHaveURL('/activity?start=1');
+  await expect(page.getByRole('button', { name: 'Start without a treadmill' })).toBeVisible();
   expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
 });
 
-test('asks which of several treadmills to use, nearest first', async ({ app, page }) => {
-  const addGymTreadmill = () =>
-    page.evaluate(() =>
-      simulator.services.bluetooth.setPeripheral({
-        deviceId: 'gym',
-        name: 'Gym treadmill',
-        rssi: -35,
-        serviceIds: ['1826'],
-        characteristicIds: ['2acd'],
-        isInRange: true,
-      }),
-    );
-  await addGymTreadmill();
-  await app.pressButton('Find my devices');
-  await app.pressButton(/^Gym treadmill,/);
-  await app.pressButton(/^Home treadmill/);
-  await expect(page.getByText('Remembered')).toHaveCount(2);
-  await app.launchApp();
-  await addGymTreadmill();
-  await app.pressButton('Start workout');
-  await expect(page.getByRole('dialog').getByRole('button', { name: /signal$/ })).toHaveText([/^Gym/, /^Home/]);
-  expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
-  await app.pressButton(/^Gym treadmill,/);
-  await expect.poll(() => app.queryDatabase('SELECT treadmillId FROM workouts')).toEqual([{ treadmillId: 'gym' }]);
+test.describe('with several treadmills remembered', () => {
+  test.beforeEach(async ({ app, page }) => {
+    const addGymTreadmill = () =>
+      page.evaluate(() =>
+        simulator.services.bluetooth.setPeripheral({
+          deviceId: 'gym',
+          name: 'Gym treadmill',
+          rssi: -35,
+          serviceIds: ['1826'],
+          characteristicIds: ['2acd'],
+          isInRange: true,
+        }),
+      );
+    await addGymTreadmill();
+    await app.pressButton('Find my devices');
+    await app.pressButton(/^Gym treadmill,/);
+    await app.pressButton(/^Home treadmill/);
+    await expect(page.getByText('Remembered')).toHaveCount(2);
+    await app.launchApp();
+    await addGymTreadmill();
+    await app.pressButton('Start workout');
+  });
+
+  test('asks which one to use, nearest first', async ({ app, page }) => {
+    await expect(page.getByRole('dialog').getByRole('button', { name: /signal$/ })).toHaveText([/^Gym/, /^Home/]);
+    expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
+    await app.pressButton(/^Gym treadmill,/);
+    await expect.poll(() => app.queryDatabase('SELECT treadmillId FROM workouts')).toEqual([{ treadmillId: 'gym' }]);
+  });
+
+  test('starts without the one that connected by itself', async ({ app }) => {
+    await app.pressButton('Start without a treadmill');
+    await app.fastForward(10);
+    expect(await app.queryDatabase('SELECT treadmillId FROM workouts')).toEqual([{ treadmillId: null }]);
+  });
 });
 
 test.describe('recovery banner', () => {
