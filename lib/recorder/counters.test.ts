@@ -48,6 +48,13 @@ test('does not credit an earlier total that a long-stopped console reveals after
   await expectTotals(driver, { distanceM: 30 });
 });
 
+test('takes a small hidden total as the baseline when the elapsed time leaps with it', async () => {
+  const driver = await startRecording({ speedMps: 0, distanceM: 120, kcal: 12, elapsedSec: 40 }, ZERO_COUNTERS);
+  driver.treadmill.speedMps = 3;
+  await driver.runSeconds(11);
+  await expectTotals(driver, { distanceM: 30, kcal: 3 });
+});
+
 test('continues counters that read 0 while the belt is stopped', async () => {
   const driver = await startRecording();
   await driver.runSeconds(50);

@@ -16,16 +16,20 @@ export function recoverRecording(
   const hasRebooted = nowMs < checkpoint.monotonicMs || nowMs < wallDowntimeMs;
   const offsetMs = hasRebooted ? nowMs - Math.max(wallDowntimeMs, nowMs) - checkpoint.monotonicMs : 0;
 
-  if (sensors.connectedIds.treadmill === null) sensors.treadmill = new TreadmillSensor(workout.treadmillId);
-  if (sensors.treadmill.deviceId === workout.treadmillId)
-    sensors.treadmill.restoreCounters(checkpoint.counters, offsetMs);
-
   const recording = new Recording(workout, checkpoint.recording, [...samples], sensors, checkpoint.startMs + offsetMs);
   recording.fillDowntime(nowMs);
   if (recording.state.pause?.reason === 'manual' || recording.areDevicesReleased()) {
-    // The stored baselines predate the pause, so each counter takes its next value instead.
-    Object.assign(sensors.treadmill.counters, { distanceM: null, kcal: null });
     recording.resumeTimer(nowMs);
+    return recording;
   }
+
+  if (sensors.treadmill.deviceId !== workout.treadmillId) {
+    if (sensors.connectedIds.treadmill !== null) return recording;
+    sensors.treadmill = new TreadmillSensor(workout.treadmillId);
+  }
+  // The console may have been cleared between the launch and the tap on Resume, so what it last showed is applied.
+  const latestReading = sensors.treadmill.getLatestCounterReading();
+  sensors.treadmill.restoreCounters(checkpoint.counters, offsetMs);
+  if (latestReading) recording.applyTreadmillRecord(latestReading, nowMs);
   return recording;
 }

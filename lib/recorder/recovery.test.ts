@@ -41,6 +41,14 @@ test.each([
   expect(points.filter(({ gap }) => gap)).toHaveLength(43);
 });
 
+test('credits the distance seen after the launch when the console is cleared before Resume', async () => {
+  const driver = await recordUntilCrash({ downtimeSec: 40 });
+  await driver.runSeconds(7);
+  Object.assign(driver.treadmill, { speedMps: 0, distanceM: 0, kcal: 0, elapsedSec: 0 });
+  await driver.runSeconds(5);
+  expect((await resumeAndFinish(driver)).workout).toMatchObject({ distanceM: 300, kcal: 30 });
+});
+
 test('resumes a paused workout from now', async () => {
   const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, isPaused: true }));
   expect(workout).toMatchObject({ durationSec: 60, distanceM: 177 });

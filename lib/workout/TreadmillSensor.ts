@@ -55,6 +55,7 @@ export class TreadmillSensor {
   /** When the records began again after a drop or a silence. */
   private streamStartMs = 0;
   private elapsedChangeMs = -Infinity;
+  private elapsedZeroMs = -Infinity;
   private distanceRiseMs = -Infinity;
 
   constructor(readonly deviceId: string | null) {}
@@ -62,6 +63,12 @@ export class TreadmillSensor {
   handleDisconnection(): void {
     this.values.clearValues();
     this.lastRecordMs = -Infinity;
+  }
+
+  /** The latest non-zero value of each counter, or null before the first record that holds one. */
+  getLatestCounterReading(): TreadmillReading | null {
+    const { distanceM, kcal, elapsed } = this.counters;
+    return distanceM && { distanceM: distanceM.latestValue, kcal: kcal?.latestValue, elapsedSec: elapsed?.value };
   }
 
   /** Takes over counters from another process, whose monotonic clock was `offsetMs` behind this one's. */
@@ -148,13 +155,21 @@ export class TreadmillSensor {
 
   /** Returns true when the elapsed time shows that the console was reset. */
   private updateElapsed({ elapsedSec }: TreadmillReading, nowMs: number): boolean {
+    if (elapsedSec === 0) this.elapsedZeroMs = nowMs;
     if (!elapsedSec) return false;
     const { counters } = this;
     const previousSec = counters.elapsed?.value;
     counters.elapsed = { value: elapsedSec, timeMs: nowMs };
     if (previousSec === elapsedSec) return false;
     this.elapsedChangeMs = nowMs;
-    if (previousSec === undefined) return false;
+    if (previousSec === undefined) {
+      // A console that has read only 0 and leaps ahead was hiding an earlier total, which is the real baseline.
+      const leapSec = elapsedSec - (nowMs - this.elapsedZeroMs) / 1000;
+      if (leapSec > ELAPSED_TOLERANCE.baseSec) {
+        for (const field of COUNTER_FIELDS) if (counters[field]?.latestValue === 0) counters[field] = null;
+      }
+      return false;
+    }
     const isReset = counters.isElapsedAscending && previousSec - elapsedSec > ELAPSED_RESET_THRESHOLD_SEC;
     counters.isElapsedAscending = elapsedSec > previousSec;
     return isReset;
