@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+
+import { findTimerRanges } from '@/lib/workout/track';
+import type { Sample, WorkoutData } from '@/lib/workout/types';
+
+import { KCAL_PER_METER, MAX_SPEED_MPS, type TreadmillProfile } from './FaultyTreadmill';
+
+const EXPIRY_MS = 5000;
+const STUCK_COUNTER_THRESHOLD_M = 200;
+
+export interface BeltState {
+  timeMs: number;
+  beltM: number;
+  speedMps: number;
+}
+
+/** An intact record that reached the app. */
+export interface Delivery extends BeltState {
+  resetCount: number;
+  connectionCount: number;
+}
+
+interface TimerChange {
+  timeMs: number;
+  isRunning: boolean;
+}
+
+/** What one workout should hold, from the runner's taps and the belt alone. */
+export class WorkoutModel {
+  /** The samples that the database held at the latest kill. */
+  private committedSamples: Sample[] = [];
+  deliveries: Delivery[] = [];
+  private timerChanges: TimerChange[];
+  private exactUntilMs = Infinity;
+
+  constructor(
+    readonly id: string,
+    readonly startMs: number,
+  ) {
+    this.timerChanges = [{ timeMs: startMs, isRunning: true }];
+  }
+
+  setTimerRunning(timeMs: number, isRunning: boolean): void {
+    if (this.timerChanges.at(-1)?.isRunning !== isRunning) this.timerChanges.push({ timeMs, isRunning });
+  }
+
+  /** The model does not decide idle pauses, so from here on it gives only upper bounds. */
+  recordLongSilence(timeMs: number): void {
+    this.exactUntilMs = Math.min(this.exactUntilMs, timeMs);
+  }
+
+  /** Forgets what happened after the last write before a kill. */
+  revertToWrite(writeMs: number, isPaused: boolean): void {
+    this.deliveries = this.deliveries.filter(({ timeMs }) => timeMs < writeMs);
+    this.timerChanges = this.timerChanges.filter(({ timeMs }) => timeMs <= writeMs);
+    this.setTimerRunning(writeMs, !isPaused);
+  }
+
+  assertCommittedSamples(samples: Sample[]): void {
+    assert.equal(
+      JSON.stringify(samples.slice(0, this.committedSamples.length)),
+      JSON.stringify(this.committedSamples),
+      'a committed sample changed',
+    );
+    this.committedSamples = samples;
+  }
+
+  /** Every second with the timer running has a sample, and no second with it stopped has one. */
+  assertSampleTimes(samples: Sample[]): void {
+    const storedSeconds = new Set(samples.map(({ t }) => t));
+    const lastDeliveryMs = this.getExactDeliveries().at(-1)?.timeMs ?? 0;
+    this.timerChanges.forEach(({ timeMs, isRunning }, index) => {
+      const endSec = (Math.min(this.timerChanges[index + 1]?.timeMs ?? Infinity, lastDeliveryMs) - this.startMs) / 1000;
+      for (let t = Math.floor((timeMs - this.startMs) / 1000) + 2; t <= endSec; t += 1) {
+        assert.equal(storedSeconds.has(t), isRunning, `sample t=${t} contradicts isRunning=${isRunning}`);
+      }
+    });
+  }
+
+  assertTotals({ workout, points }: WorkoutData, profile: TreadmillProfile, beltStates: BeltState[]): void {
+    let maxM = 0;
+    let maxKcal = 0;
+    for (const { startSec, endSec } of findTimerRanges(points)) {
+      // The baseline of a range may come from a packet up to 5 s before it.
+      const firstIndex = beltStates.findLastIndex(({ timeMs }) => timeMs <= this.startMs + startSec * 1000 - EXPIRY_MS);
+      const states = beltStates
+        .slice(Math.max(0, firstIndex))
+        .filter(({ timeMs }) => timeMs <= this.startMs + (endSec + 1) * 1000);
+      const beltM = states[states.length - 1].beltM - states[0].beltM;
+      // Integration learns of a change of speed up to 5 s late.
+      const changeCount = states.filter(({ speedMps }, index) => speedMps !== states[index - 1]?.speedMps).length;
+      maxM += beltM + (profile.counters === 'working' ? profile.resolutionM : changeCount * MAX_SPEED_MPS * 5);
+      maxKcal += beltM * KCAL_PER_METER + 1;
+    }
+    // A pause shorter than a second leaves no hole in the samples, and can still take in a step.
+    maxM += Math.ceil(this.timerChanges.length / 2 - 1) * profile.resolutionM;
+    const { minM, minKcal } = this.computeRevealedTotals(profile);
+    assert.ok(
+      workout.distanceM >= minM && workout.distanceM <= maxM,
+      `distanceM must be in [${minM}, ${maxM}], got ${workout.distanceM}`,
+    );
+    assert.ok(
+      (workout.kcal ?? 0) >= minKcal && (workout.kcal ?? 0) <= maxKcal,
+      `kcal must be in [${minKcal}, ${maxKcal}], got ${workout.kcal}`,
+    );
+  }
+
+  private getExactDeliveries(): Delivery[] {
+    return this.deliveries.filter(({ timeMs }) => timeMs < this.exactUntilMs);
+  }
+
+  /** Sums the belt's movement between deliveries that nothing separates, less one counter step a series. */
+  private computeRevealedTotals({ counters, resolutionM, hasElapsedTime, whenStopped }: TreadmillProfile): {
+    minM: number;
+    minKcal: number;
+  } {
+    const seriesM = [0];
+    let previous: (Delivery & { timer?: TimerChange }) | undefined;
+    let hasUnseenReset = false;
+    for (const delivery of this.getExactDeliveries()) {
+      if (delivery.speedMps === 0 && whenStopped === 'readsZero' && counters === 'working') continue;
+      const timer = this.timerChanges.findLast(({ timeMs }) => timeMs < delivery.timeMs);
+      const isReset = previous !== undefined && previous.resetCount !== delivery.resetCount;
+      const isContinuous =
+        previous?.connectionCount === delivery.connectionCount && delivery.timeMs - previous.timeMs <= EXPIRY_MS;
+      // After a reset whose zero no packet showed, the counter may look like a dip until the next reset.
+      if (isReset) hasUnseenReset = delivery.speedMps > 0 && !(hasElapsedTime && isContinuous);
+      const isLinked =
+        counters === 'working' ? !isReset && !hasUnseenReset : isContinuous && previous?.speedMps === delivery.speedMps;
+      if (previous && isLinked && timer?.isRunning && timer === previous.timer)
+        seriesM[seriesM.length - 1] += delivery.beltM - previous.beltM;
+      else seriesM.push(0);
+      previous = { ...delivery, timer };
+    }
+    const sumSeries = (scale: number, step: number): number =>
+      seriesM.reduce((sum, beltM) => sum + Math.max(0, beltM * scale - step), 0);
+    return {
+      minM: sumSeries(1, 2 * resolutionM) - (counters === 'stuckAtZero' ? STUCK_COUNTER_THRESHOLD_M : 0),
+      minKcal: counters === 'working' ? sumSeries(KCAL_PER_METER, 2) : 0,
+    };
+  }
+}
