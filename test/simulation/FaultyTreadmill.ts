@@ -72,7 +72,7 @@ export class FaultyTreadmill {
     const reading = this.readConsole();
     const packet = encodeTreadmillData(reading);
     const { distanceM, kcal } = reading;
-    const faults = [
+    const faults: Uint8Array[] = [
       packet.slice(0, this.random.drawInteger(0, packet.length)),
       Uint8Array.of(...packet, 0xff, 0xff),
       Uint8Array.of(0xff, 0xff, 0xff),
