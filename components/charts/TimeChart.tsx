@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import type { ChartSeries, WorkoutChart } from '@/lib/charts/buildWorkoutChart';
@@ -11,6 +11,7 @@ import { usePalette } from '@/lib/theme/usePalette';
 
 const PLOT_HEIGHT_DP = 156;
 const LINE_WIDTH_DP = 1.75;
+const POINT_RADIUS_DP = 3;
 const LABEL_MARGIN_DP = 6;
 const BAND_OPACITY = 0.24;
 /** Of caption text at a font scale of 1. */
@@ -64,6 +65,11 @@ function SeriesPlot({ series, geometry }: { series: ChartSeries; geometry: Chart
           strokeLinecap="round"
           strokeLinejoin="round"
         />
+        {series.segments
+          .filter((segment) => segment.length === 1)
+          .map(([{ t, value }]) => (
+            <Circle key={t} cx={scaleTime(t)} cy={scaleValue(value)} r={POINT_RADIUS_DP} fill={palette.foreground} />
+          ))}
       </Svg>
     </View>
   );
@@ -101,7 +107,7 @@ export function TimeChart({ chart: { series, endSec } }: { chart: WorkoutChart }
   const labelLength = Math.max(0, ...series.flatMap(({ ticks }) => ticks.map(({ label }) => label.length)));
   const valueAxisWidthDp = labelLength * CHARACTER_WIDTH_DP * fontScale + LABEL_MARGIN_DP;
   const plotWidthDp = Math.max(0, widthDp - valueAxisWidthDp);
-  const scaleTime = createScale({ min: 0, max: endSec }, LINE_WIDTH_DP, plotWidthDp - LINE_WIDTH_DP);
+  const scaleTime = createScale({ min: 0, max: endSec }, POINT_RADIUS_DP, plotWidthDp - POINT_RADIUS_DP);
   const geometry = { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime };
   return (
     <View

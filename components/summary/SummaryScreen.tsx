@@ -31,7 +31,7 @@ export function SummaryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { exportQueue } = useRuntime();
   // Discard navigates only after the deletion, which leaves no queued export to release.
-  useEffect(() => () => void exportQueue.releaseAutoSync(id), [exportQueue, id]);
+  useEffect(() => () => exportQueue.releaseAutoSync(id), [exportQueue, id]);
   return (
     <WorkoutScreen workoutId={id} title="Summary" renderFooter={(workout) => <SummaryActions workout={workout} />} />
   );

@@ -45,10 +45,10 @@ function buildHeartRateSeries({ workout, points }: WorkoutData): ChartSeries | n
     segments,
     range,
     ticks: boundsBpm.map((value) => ({ value, label: String(value) })),
-    bands: boundsBpm.map((min, index) => ({
+    bands: [range.min, ...boundsBpm].map((min, index) => ({
       min,
-      max: boundsBpm[index + 1] ?? range.max,
-      color: ZONE_COLOR_TOKENS[index + 1],
+      max: boundsBpm[index] ?? range.max,
+      color: ZONE_COLOR_TOKENS[index],
     })),
   };
 }

@@ -46,10 +46,10 @@ export function removeOverlappingTicks(ticks: readonly Tick[], scaleValue: Scale
   });
 }
 
-/** SVG path data with one subpath a segment. `h0` lets a round line cap draw a single point as a dot. */
+/** SVG path data with one subpath a segment. */
 export function buildLinePath(segments: readonly Segment[], scaleTime: Scale, scaleValue: Scale): string {
   return segments
     .map((segment) => segment.map(({ t, value }) => `${scaleTime(t).toFixed(1)} ${scaleValue(value).toFixed(1)}`))
-    .map((coordinates) => `M${coordinates.join('L')}h0`)
+    .map((coordinates) => `M${coordinates.join('L')}`)
     .join('');
 }
