@@ -12,8 +12,6 @@ export function createBrowserStorage(isDiskFull: () => boolean): Pick<Services, 
     },
     async openDatabase() {
       const database = await openDatabaseAsync('stillmile.db');
-      // A reload is no power cut, so the simulator skips fsync, which dominates the writes of a fast-forward.
-      await database.execAsync('PRAGMA synchronous = OFF');
       return {
         execAsync: (sql) => database.execAsync(sql),
         getAllAsync: (sql, parameters) => database.getAllAsync(sql, parameters),

@@ -84,10 +84,10 @@ for (const viewport of [
     await startWorkout(app);
     expect(await page.getByTestId('phone').boundingBox()).toEqual({ x: 0, y: 0, ...viewport });
     const coveredControls = await page.getByRole('button', { name: 'Simulator' }).evaluate((button) => {
-      const { left, right, bottom } = button.getBoundingClientRect();
+      const { left, right, top, bottom } = button.getBoundingClientRect();
       return [...document.querySelectorAll('[data-testid=phone] [role=button]')]
         .map((control) => control.getBoundingClientRect())
-        .filter((box) => box.left < right && box.right > left && box.top < bottom);
+        .filter((box) => box.left < right && box.right > left && box.top < bottom && box.bottom > top);
     });
     expect(coveredControls).toEqual([]);
     expect(await findViolations(page)).toEqual([]);
