@@ -7,10 +7,13 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useRuntime, useSystemState } from '@/lib/hooks/useRuntime';
 import type { ColorToken } from '@/lib/theme/palette';
 
 import type { ExportDescription } from './describeExport';
+
+/** With less room beside the button, the button wraps under the text. */
+const MIN_TEXT_WIDTH_DP = 112;
 
 const STATE_ICONS: Partial<Record<ExportDescription['state'], { as: LucideIcon; color: ColorToken }>> = {
   held: { as: Clock, color: 'mutedForeground' },
@@ -30,6 +33,7 @@ interface DestinationRowProps {
 
 export function DestinationRow({ name, description, link, children }: DestinationRowProps): ReactElement {
   const { system } = useRuntime().services;
+  const fontScale = useSystemState((systemState) => systemState.fontScale);
   const { state, text, hint } = description;
   const icon = STATE_ICONS[state];
   const previousText = useRef(text);
@@ -41,7 +45,7 @@ export function DestinationRow({ name, description, link, children }: Destinatio
   return (
     <View role="group" aria-label={name} className="gap-1 border-t border-border px-4 py-3">
       <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="shrink grow basis-28">
+        <View className="shrink grow" style={{ flexBasis: MIN_TEXT_WIDTH_DP * fontScale }}>
           <Text>{name}</Text>
           <View className="flex-row items-center gap-1.5">
             {icon && <Icon {...icon} size={16} />}

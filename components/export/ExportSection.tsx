@@ -54,7 +54,7 @@ function HealthRow(props: RowProps): ReactElement {
   const description = useExportDescription('health', props);
   const saveAction = useExportAction(() => exportQueue.resendExport(props.workoutId, 'health'), WRITE_FAILURE_MESSAGE);
   const link = props.record?.error === 'Permission denied' && (
-    <Button variant="link" className="self-start" label="Open settings" onPress={() => health.openSettings()} />
+    <Button variant="link" className="-mb-2 self-start" label="Open settings" onPress={() => health.openSettings()} />
   );
   return (
     <DestinationRow name={health.name} description={description} link={link}>

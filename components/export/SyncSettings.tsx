@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { useToast } from '@/components/ui/toast';
@@ -45,7 +46,6 @@ function HealthRows(): ReactElement {
       {(permission !== 'unavailable' || isAutoSyncEnabled) && (
         <SwitchRow
           label="Save workouts automatically"
-          description={`New workouts go to ${health.name}`}
           isOn={isAutoSyncEnabled}
           onChange={(isEnabled) => autoSyncAction.mutate(isEnabled)}
         />
@@ -78,10 +78,16 @@ function SocialRows({ name }: { name: string }): ReactElement {
   }
   return (
     <>
-      <ListRow label={name} value="Disconnect" description="Connected" onPress={() => setIsConfirming(true)} />
+      <ListRow label={`Connected to ${name}`}>
+        <Button
+          variant="link"
+          label="Disconnect"
+          aria-label={`Disconnect ${name}`}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListRow>
       <SwitchRow
         label="Upload workouts automatically"
-        description={`New workouts go to ${name}`}
         isOn={isAutoSyncEnabled}
         onChange={(isEnabled) => autoSyncAction.mutate(isEnabled)}
       />
@@ -107,7 +113,11 @@ export function SyncSettings(): ReactElement {
   return (
     <ListSection
       title="Sync"
-      footer={social ? undefined : 'To send a workout to another app, open it and tap Share FIT.'}
+      footer={
+        social
+          ? 'Automatic sync sends new workouts only.'
+          : 'To send a workout to another app, open it and tap Share FIT.'
+      }
     >
       <HealthRows />
       {social && <SocialRows name={social.name} />}

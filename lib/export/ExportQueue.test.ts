@@ -88,7 +88,7 @@ describe('auto-sync', () => {
 describe('attempts', () => {
   test('are limited to three automatic ones, while manual ones are unlimited', async () => {
     const driver = await ExportDriver.createDriver('social');
-    driver.setSocialOutcome('error');
+    driver.setSocialOutcome('refuse');
     const workoutId = await driver.saveWorkout();
     for (let launchCount = 0; launchCount < 5; launchCount += 1) await driver.phone.launchApp();
     expect(driver.social.uploadRequests).toHaveLength(3);

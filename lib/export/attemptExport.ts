@@ -115,7 +115,9 @@ export async function attemptExport(core: RuntimeCore, pendingRecord: ExportReco
     if (error instanceof ExportCancelledError) return;
     // An attempt that lost the network is not counted, and the export stays pending.
     if (!isDestinationReachable(core, destination)) return updateRecord({ isManualAttempt, automaticAttemptCount });
-    return updateRecord(createFailureUpdate(error instanceof ExportError ? error.failure : 'Export failed'));
+    if (error instanceof ExportError) return updateRecord(createFailureUpdate(error.failure));
+    console.warn(`Failed to export workoutId ${record.workoutId} to destination ${destination}`, error);
+    return updateRecord(createFailureUpdate('Export failed'));
   }
   await saveDelivery(core, record, SENT_UPDATE);
 }
