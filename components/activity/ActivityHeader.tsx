@@ -20,17 +20,18 @@ interface ActivityHeaderProps {
 
 export function ActivityHeader({ selection, textScale, children }: ActivityHeaderProps): ReactElement {
   const { layout, layoutIndex, layoutCount, moveSelection } = selection;
+  const fontSize = (children ? 14 : 18) * textScale;
   return (
     <View className={mergeClasses('flex-row items-center px-1', !children && 'min-h-[60px] border-b border-border')}>
       <BackButton label="Minimise workout" icon={ChevronDown} />
-      {children && <View className="flex-1 pr-3">{children}</View>}
+      {children && <View className="flex-1 py-1 pr-2">{children}</View>}
       <View className={mergeClasses('flex-row items-center justify-center', children ? 'max-w-[30%]' : 'flex-1 pl-12')}>
-        <View className="shrink">
+        <View className="shrink py-1" style={{ minWidth: fontSize * 4.5 }}>
           <SizedText
             role="heading"
             aria-level={1}
             numberOfLines={1}
-            fontSize={(children ? 14 : 18) * textScale}
+            fontSize={fontSize}
             className="text-center font-semibold"
           >
             {layout.name}

@@ -54,8 +54,9 @@ export function FinishButton({
       label="Finish"
       caption={isBusy ? 'Saving…' : 'Hold'}
       disabled={isBusy}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: 'Finish' }]}
       onAccessibilityAction={onAccessibleActivate}
+      onAccessibilityTap={onAccessibleActivate}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       onPress={isScreenReaderEnabled ? onAccessibleActivate : onTap}

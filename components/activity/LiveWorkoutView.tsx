@@ -20,7 +20,9 @@ import { WorkoutControls } from './WorkoutControls';
 const PORTRAIT_TEXT_WIDTH_DP = 220;
 const LANDSCAPE_TEXT_WIDTH_DP = 540;
 /** The width that fits the lap line and the last splits in one row. Miles add the last mile. */
-const LAP_ROW_WIDTHS_DP = { km: 350, mi: 480 };
+const LAP_ROW_WIDTHS_DP = { km: 320, mi: 440 };
+/** Reserves the line of the last splits, so that the first lap does not move the tiles. */
+const STACKED_LAP_HEIGHT_DP = 37;
 
 function WorkoutDashboard({ workoutId, size }: { workoutId: string; size: Size }): ReactElement {
   const selection = useLayoutSelection(workoutId);
@@ -43,9 +45,12 @@ function WorkoutDashboard({ workoutId, size }: { workoutId: string; size: Size }
         <View className={mergeClasses('flex-1 px-4', isLandscape ? 'gap-2 pb-2 pr-2 pt-1' : 'gap-3 pt-3')}>
           {!isLandscape && zoneBand}
           <LayoutPager selection={selection} />
-          <View className={isLapRow ? 'flex-row items-center justify-between gap-2' : undefined}>
-            <LapLine fontSize={17 * textScale} />
-            <LastSplits fontSize={14 * textScale} />
+          <View
+            className={isLapRow ? 'flex-row items-center justify-between gap-2' : undefined}
+            style={!isLapRow && { minHeight: STACKED_LAP_HEIGHT_DP * textScale }}
+          >
+            <LapLine fontSize={16 * textScale} />
+            <LastSplits fontSize={13 * textScale} />
           </View>
         </View>
       </View>

@@ -90,6 +90,7 @@ export function WorkoutControls({ isVertical, width, textScale }: WorkoutControl
       {prompt === 'hint' && (
         <View
           className="absolute left-4 items-end"
+          pointerEvents="box-none"
           style={isVertical ? { right: width + 8, bottom: 8 } : { right: 16, bottom: 84 }}
         >
           <FinishHint onFinish={() => setPrompt('confirmation')} />

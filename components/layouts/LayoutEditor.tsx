@@ -84,7 +84,7 @@ export function LayoutEditor({ title, initialLayout }: { title: string; initialL
                 />
                 <TextField
                   label="Name"
-                  placeholder="Such as Intervals"
+                  hint="Such as Intervals or Long run"
                   returnKeyType="done"
                   value={draft.name}
                   error={hasSubmitted ? errors.name : null}

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SizedText } from '@/components/tiles/SizedText';
+import { TileFrame, type TileProps } from '@/components/tiles/TileFrame';
 import { TileGrid } from '@/components/tiles/TileGrid';
 import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
 import type { Tile } from '@/lib/layouts/screenLayout';
+import { METRICS } from '@/lib/metrics/metrics';
 
 /** The grid's size on a typical phone and on a TV, before scaling. */
 const GRID_SIZES = {
@@ -11,8 +14,21 @@ const GRID_SIZES = {
   Landscape: { width: 600, height: 280 },
   TV: { width: 864, height: 380 },
 };
+/** The fraction of a value's font size at which the longest label fits its tile. */
+const LABEL_SIZE_FRACTION = 0.45;
 
 export type PreviewMode = keyof typeof GRID_SIZES;
+
+/** Names its metric in proportion to the value's size; the real captions would be too small to read. */
+function PreviewTile({ tile, scale }: TileProps): ReactElement {
+  return (
+    <TileFrame tile={tile} scale={scale}>
+      <SizedText numberOfLines={1} fontSize={tile.valueFontSize * LABEL_SIZE_FRACTION * scale} className="font-bold">
+        {METRICS[tile.metric].label}
+      </SizedText>
+    </TileFrame>
+  );
+}
 
 /** The real grid, scaled down to fit its parent. */
 export function LayoutPreview({ tiles, mode }: { tiles: Tile[]; mode: PreviewMode }): ReactElement {
@@ -29,7 +45,7 @@ export function LayoutPreview({ tiles, mode }: { tiles: Tile[]; mode: PreviewMod
     >
       {scale !== null && (
         <View aria-hidden className="absolute" style={{ width: width * scale, height: height * scale }}>
-          <TileGrid tiles={tiles} scale={scale} />
+          <TileGrid tiles={tiles} scale={scale} TileComponent={PreviewTile} />
         </View>
       )}
     </View>

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Heading, Text } from '@/components/ui/text';
+import { useSystemState } from '@/lib/hooks/useRuntime';
 import { appendTile, moveItem, setTileMetric } from '@/lib/layouts/editLayouts';
 import { type Tile, TILE_COUNT_LIMITS, type TileSize } from '@/lib/layouts/screenLayout';
 import { METRIC_IDS, type MetricId, METRICS } from '@/lib/metrics/metrics';
@@ -28,6 +29,7 @@ interface MetricDialogProps {
 }
 
 function MetricDialog({ selectedMetric, onSelect, onClose }: MetricDialogProps): ReactElement {
+  const fontScale = useSystemState((state) => state.fontScale);
   return (
     <Dialog title="Show on this tile" description="If another tile shows it already, the two swap." onClose={onClose}>
       <View role="radiogroup" aria-label="Metric" className="flex-row flex-wrap gap-2">
@@ -36,7 +38,8 @@ function MetricDialog({ selectedMetric, onSelect, onClose }: MetricDialogProps):
             key={metric}
             role="radio"
             aria-checked={metric === selectedMetric}
-            className="min-w-[40%] grow"
+            className="grow px-2"
+            style={{ flexBasis: 116 * fontScale }}
             variant={metric === selectedMetric ? 'primary' : 'secondary'}
             icon={metric === selectedMetric ? Check : undefined}
             label={METRICS[metric].label}
