@@ -14,10 +14,13 @@ import { TvIdleView } from './TvIdleView';
 
 /** Three fit in a row. */
 const TOTAL_WIDTH = 280;
-const VALUE_FONT_SIZE = 84;
+const UNIT_WIDTH = 56;
+const VALUE_FONT_SIZE = 76;
 
 function TvTotal({ label, quantity, scale }: TvScaleProps & { label: string; quantity: Quantity }): ReactElement {
   const { value, unit, spoken } = quantity;
+  const lineHeight = VALUE_FONT_SIZE * VALUE_LINE_HEIGHT_EM * scale;
+  const hasUnit = unit !== '' && value !== MISSING_VALUE;
   return (
     <View
       accessible
@@ -26,15 +29,22 @@ function TvTotal({ label, quantity, scale }: TvScaleProps & { label: string; qua
       className="items-center"
       style={{ width: TOTAL_WIDTH * scale }}
     >
-      <SizedText
-        fontSize={fitValueFontSize(value, TOTAL_WIDTH, VALUE_FONT_SIZE) * scale}
-        lineHeight={VALUE_FONT_SIZE * VALUE_LINE_HEIGHT_EM * scale}
-        className={value === MISSING_VALUE ? 'text-muted-foreground' : 'font-bold'}
-      >
-        {value}
-      </SizedText>
+      <View className="flex-row items-baseline" style={{ height: lineHeight, gap: 6 * scale }}>
+        <SizedText
+          fontSize={fitValueFontSize(value, TOTAL_WIDTH - (hasUnit ? UNIT_WIDTH : 0), VALUE_FONT_SIZE) * scale}
+          lineHeight={lineHeight}
+          className={value === MISSING_VALUE ? 'text-muted-foreground' : 'font-bold'}
+        >
+          {value}
+        </SizedText>
+        {hasUnit && (
+          <SizedText fontSize={26 * scale} className="text-muted-foreground">
+            {unit}
+          </SizedText>
+        )}
+      </View>
       <SizedText fontSize={24 * scale} className="text-muted-foreground">
-        {unit ? `${label} · ${unit}` : label}
+        {label}
       </SizedText>
     </View>
   );

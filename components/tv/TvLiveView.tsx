@@ -8,39 +8,42 @@ import { SizedText } from '@/components/tiles/SizedText';
 import { TileGrid } from '@/components/tiles/TileGrid';
 import { ZoneBand } from '@/components/tiles/ZoneBand';
 import { useLiveState } from '@/lib/hooks/useRuntime';
-import { selectTvNotice } from '@/lib/tv/selectTvNotice';
+import type { Tile } from '@/lib/layouts/screenLayout';
+import { formatStatus } from '@/lib/live-status/createLiveStatusContent';
 
-import { useTvLayout } from './hooks';
 import type { TvScaleProps } from './TvFrame';
 
-/** A notice replaces the last splits, so the tiles keep their size. */
+/** Enlarges the tiles' captions for reading from three metres. The phone's text size has no effect. */
+const TV_FONT_SCALE = 1.2;
+
+/** A pause or a warning replaces the last splits, so the tiles keep their size. */
 function TvStatus({ scale }: TvScaleProps): ReactElement {
-  const notice = useLiveState(useShallow(selectTvNotice));
-  if (!notice) {
+  const status = useLiveState(useShallow(({ workout }) => workout && formatStatus(workout)));
+  const isPaused = useLiveState(({ workout }) => workout?.state === 'paused');
+  if (!status || !(status.isWarning || isPaused)) {
     return (
       <View className="flex-1 items-end">
-        <LastSplits fontSize={18 * scale} />
+        <LastSplits fontSize={20 * scale} />
       </View>
     );
   }
   return (
     <View
-      className={`h-full flex-1 items-center justify-center ${notice.isWarning ? 'bg-warning' : 'bg-primary'}`}
+      className={`h-full flex-1 items-center justify-center ${status.isWarning ? 'bg-warning' : 'bg-primary'}`}
       style={{ borderRadius: 6 * scale }}
     >
       <SizedText
         numberOfLines={1}
         fontSize={24 * scale}
-        className={`font-bold ${notice.isWarning ? 'text-warning-foreground' : 'text-primary-foreground'}`}
+        className={`font-bold ${status.isWarning ? 'text-warning-foreground' : 'text-primary-foreground'}`}
       >
-        {notice.text}
+        {status.statusText}
       </SizedText>
     </View>
   );
 }
 
-export function TvLiveView({ scale }: TvScaleProps): ReactElement {
-  const { tiles } = useTvLayout();
+export function TvLiveView({ tiles, scale }: TvScaleProps & { tiles: Tile[] }): ReactElement {
   return (
     <View className="flex-1" style={{ gap: 12 * scale }}>
       <View className="flex-row items-center" style={{ height: 42 * scale, gap: 20 * scale }}>
@@ -48,7 +51,7 @@ export function TvLiveView({ scale }: TvScaleProps): ReactElement {
         <TvStatus scale={scale} />
         <LapLine fontSize={26 * scale} />
       </View>
-      <TileGrid tiles={tiles} scale={scale} />
+      <TileGrid tiles={tiles} scale={scale} fontScale={TV_FONT_SCALE} />
       <ZoneBand fontSize={20 * scale} />
     </View>
   );

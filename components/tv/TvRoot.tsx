@@ -4,15 +4,17 @@ import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 import type { Runtime } from '@/lib/runtime/createRuntime';
 
+import { useTvLayout } from './hooks';
 import { TvFinishedView } from './TvFinishedView';
 import { TvFrame, type TvScaleProps } from './TvFrame';
 import { TvIdleView } from './TvIdleView';
 import { TvLiveView } from './TvLiveView';
 
 function TvDashboard({ scale }: TvScaleProps): ReactElement {
+  const { tiles } = useTvLayout();
   const hasWorkout = useLiveState(({ workout }) => workout !== null);
   const finishedWorkoutId = useLiveState((state) => state.finishedWorkoutId);
-  if (hasWorkout) return <TvLiveView scale={scale} />;
+  if (hasWorkout) return <TvLiveView tiles={tiles} scale={scale} />;
   if (finishedWorkoutId) return <TvFinishedView workoutId={finishedWorkoutId} scale={scale} />;
   return <TvIdleView scale={scale} />;
 }

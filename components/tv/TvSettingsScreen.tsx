@@ -14,12 +14,10 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Heading, Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
 import { useIsUnlocked, useRuntime } from '@/lib/hooks/useRuntime';
-import { METRICS } from '@/lib/metrics/metrics';
 
 import { CONNECTION_HELP } from './connectionHelp';
 import { useIsTvConnected, useTvLayout } from './hooks';
-import { TvFrame } from './TvFrame';
-import { TvLiveView } from './TvLiveView';
+import { TvPreview } from './TvPreview';
 
 const LAYOUT_OPTIONS = [
   { value: false, label: 'Standard' },
@@ -42,26 +40,6 @@ function ConnectionCard(): ReactElement {
           : `${CONNECTION_HELP} The dashboard then appears by itself. An HDMI adapter works too.`}
       </Text>
     </Card>
-  );
-}
-
-function PreviewSection(): ReactElement {
-  const metricLabels = useTvLayout().tiles.map(({ metric }) => METRICS[metric].label);
-  return (
-    <View className="gap-2">
-      <Heading variant="strong">Preview</Heading>
-      <View
-        accessible
-        role="img"
-        aria-label={`TV preview: ${metricLabels.join(', ')}`}
-        className="w-full max-w-[480px] overflow-hidden rounded-lg border-4 border-border"
-        style={{ aspectRatio: 16 / 9 }}
-      >
-        <View aria-hidden className="flex-1">
-          <TvFrame>{(scale) => <TvLiveView scale={scale} />}</TvFrame>
-        </View>
-      </View>
-    </View>
   );
 }
 
@@ -104,10 +82,14 @@ function LayoutSection(): ReactElement {
 }
 
 export function TvSettingsScreen(): ReactElement {
+  const { tiles } = useTvLayout();
   return (
     <Screen title="TV dashboard" leading={<BackButton />}>
       <ConnectionCard />
-      <PreviewSection />
+      <View className="gap-2">
+        <Heading variant="strong">Preview</Heading>
+        <TvPreview tiles={tiles} />
+      </View>
       <LayoutSection />
     </Screen>
   );
