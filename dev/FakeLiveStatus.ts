@@ -1,7 +1,6 @@
 import type { LiveStatus, LiveStatusContent } from '@/lib/live-status/LiveStatus';
 import { createStore } from 'zustand/vanilla';
 
-
 interface FakeLiveStatusState {
   /** What the lock screen shows. */
   content: LiveStatusContent | null;

@@ -9,7 +9,6 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
-
 import type { Simulator } from '../simulator/Simulator';
 
 function ColorBadge({ text, fill, color }: { text: string; fill: ColorToken; color: ColorToken }): ReactElement {
