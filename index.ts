@@ -1,12 +1,23 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
 
 import { AppRoot } from '@/components/shell/AppRoot';
+import { TvRoot } from '@/components/tv/TvRoot';
 import { createRuntime } from '@/lib/runtime/createRuntime';
-import type { Services } from '@/lib/services/Services';
+import { TV_COMPONENT_NAME } from '@/lib/services/createExternalDisplay';
+import { createProductionServices } from '@/lib/services/createProductionServices';
 
-declare const services: Services;
-const runtime = createRuntime(services);
+const runtime = createRuntime(createProductionServices());
 void runtime.launchApp();
 
-registerRootComponent(() => createElement(AppRoot, { runtime }));
+function PhoneSurface(): ReactElement {
+  return createElement(AppRoot, { runtime });
+}
+
+function TvSurface(): ReactElement {
+  return createElement(TvRoot, { runtime });
+}
+
+registerRootComponent(PhoneSurface);
+AppRegistry.registerComponent(TV_COMPONENT_NAME, () => TvSurface);
