@@ -2,7 +2,6 @@ import { DEVICE_KINDS } from '@/lib/bluetooth/types';
 import { formatDuration } from '@/lib/format/quantities';
 import type { Runtime } from '@/lib/runtime/createRuntime';
 import type { Unsubscribe } from '@/lib/services/types';
-import type { ConnectionState } from '@/stores/deviceStore';
 import type { LiveState, LiveWorkout } from '@/stores/liveStore';
 
 import { DEVICE_LABELS } from './workoutNotices';
@@ -15,18 +14,14 @@ function hasClosedLap(workout: LiveWorkout, previous: LiveWorkout): boolean {
   return workout.currentLap.index > previous.currentLap.index;
 }
 
-function listAnnouncements(workout: LiveWorkout, previous: LiveWorkout, connections: ConnectionState): string[] {
+function listAnnouncements(workout: LiveWorkout, previous: LiveWorkout): string[] {
   const messages: string[] = [];
   if (workout.pauseReason !== previous.pauseReason)
     messages.push(workout.pauseReason ? 'Workout paused' : 'Workout resumed');
   if (workout.lastLap && hasClosedLap(workout, previous))
     messages.push(`Lap ${workout.lastLap.index + 1}, ${formatDuration(workout.lastLap.durationSec).spoken}`);
-  for (const kind of DEVICE_KINDS) {
-    const isDropped = workout.droppedDevices.includes(kind);
-    if (isDropped === previous.droppedDevices.includes(kind)) continue;
-    if (isDropped) messages.push(`${DEVICE_LABELS[kind]} disconnected`);
-    // A device that the runner continues without also leaves `droppedDevices`, but has no connection.
-    else if (connections[kind]) messages.push(`${DEVICE_LABELS[kind]} reconnected`);
+  for (const kind of workout.droppedDevices) {
+    if (!previous.droppedDevices.includes(kind)) messages.push(`${DEVICE_LABELS[kind]} disconnected`);
   }
   if (workout.hasWriteError && !previous.hasWriteError) messages.push('Couldn’t save your workout. Trying again');
   return messages;
@@ -35,13 +30,24 @@ function listAnnouncements(workout: LiveWorkout, previous: LiveWorkout, connecti
 /** Keeps the screen awake during a workout, and gives its events a haptic and an announcement, on any screen. */
 export function subscribeToWorkoutFeedback({ live, devices, services: { system } }: Runtime): Unsubscribe {
   if (shouldKeepAwake(live.getState())) system.setKeepAwake(true);
-  return live.subscribe((state, previous) => {
+  const unsubscribeFromLive = live.subscribe((state, previous) => {
     if (shouldKeepAwake(state) !== shouldKeepAwake(previous)) system.setKeepAwake(shouldKeepAwake(state));
     if (!previous.workout) return;
     if (!state.workout) return system.playHaptic('finish');
     if (hasClosedLap(state.workout, previous.workout)) system.playHaptic('lap');
-    const messages = listAnnouncements(state.workout, previous.workout, devices.connections.getState());
+    const messages = listAnnouncements(state.workout, previous.workout);
     // A second announcement would interrupt the first.
     if (messages.length > 0) system.announceMessage(messages.join('. '));
   });
+  const unsubscribeFromConnections = devices.connections.subscribe((state, previous) => {
+    if (!live.getState().workout) return;
+    for (const kind of DEVICE_KINDS) {
+      if (state[kind]?.status === 'connected' && previous[kind]?.status !== 'connected')
+        system.announceMessage(`${DEVICE_LABELS[kind]} connected`);
+    }
+  });
+  return () => {
+    unsubscribeFromLive();
+    unsubscribeFromConnections();
+  };
 }

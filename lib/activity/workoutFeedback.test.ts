@@ -39,7 +39,7 @@ test('announces a drop and a reconnection, but no reconnection for a removed dev
   runtime.devices.disconnectDevice('hr');
   expect(system.announcements).toEqual([
     'Treadmill disconnected',
-    'Treadmill reconnected',
+    'Treadmill connected',
     'Heart-rate monitor disconnected',
   ]);
 });
