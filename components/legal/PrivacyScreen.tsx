@@ -9,7 +9,7 @@ const SECTIONS = [
   },
   {
     heading: 'What is stored on your phone',
-    body: 'Your workouts, with their times, speed, incline, distance, calories and heart rate; the devices that you paired; your settings; the number of workouts that you started each week; and whether you have Pro. Your phone’s own backup may include this data if you have backups turned on.',
+    body: 'Your workouts, with their times, speed, incline, distance, calories and heart rate; the devices that you paired; your settings; the number of workouts that you started each week; and whether you have Pro. An iPhone backup, or a transfer to a new phone, may include this data.',
   },
   {
     heading: 'Bluetooth and location',
