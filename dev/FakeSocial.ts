@@ -1,4 +1,3 @@
-
 import type { SocialUploader, UploadFile, UploadStatus } from '@/lib/export/SocialUploader';
 import { ExportError } from '@/lib/export/types';
 import type { KeyValueStore } from '@/lib/services/types';

@@ -1,4 +1,3 @@
-
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { formatCount, formatDistance, formatDuration, joinQuantity } from '@/lib/format/quantities';
