@@ -23,6 +23,8 @@ export async function countRows(app: AppDriver, table: string) {
 export async function expectNoAxeViolations({ page }: AppDriver) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
+    // CSS colours change on the next frame, and palette colours one React render later.
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   }
 }
