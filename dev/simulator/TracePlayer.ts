@@ -30,6 +30,12 @@ interface TraceHost {
   saveTime(): void;
 }
 
+function openTab(path: '/' | '/history'): void {
+  // dismissTo does nothing when no screen lies above the tabs.
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
 /** Plays a trace into the app in the browser, in place of the simulated devices. A `kill` event reloads the page. */
 export class TracePlayer implements TraceTarget {
   readonly runtime: Runtime;
@@ -67,7 +73,7 @@ export class TracePlayer implements TraceTarget {
     // As in replay, the trace begins with both free starts.
     await runtime.startLog.saveState({ counts: {} });
     // An open Activity screen would start a workout as soon as the treadmill connects.
-    router.dismissTo('/');
+    openTab('/');
     await this.waitForWrites();
     this.events = events;
     store.setState({
@@ -151,6 +157,6 @@ export class TracePlayer implements TraceTarget {
     setTracePeripherals(this.services.bluetooth, this.events, false);
     for (const device of preferredDevices) runtime.devices.connectDevice(device);
     await runtime.startLog.saveState(startLog);
-    router.dismissTo('/history');
+    openTab('/history');
   }
 }
