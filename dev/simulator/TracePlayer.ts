@@ -10,8 +10,8 @@ import type { SimulatorState, TracePlayback } from './simulatorStore';
 import {
   applyTraceEvent,
   connectTraceDevices,
+  getTraceDevice,
   setTracePeripherals,
-  TRACE_DEVICES,
   type TraceTarget,
 } from '../trace/applyTraceEvent';
 import { assertTraceSize, parseTrace, type TraceEvent } from '../trace/parseTrace';
@@ -40,6 +40,7 @@ function openTab(path: '/' | '/history'): void {
 export class TracePlayer implements TraceTarget {
   readonly runtime: Runtime;
   readonly services: FakeServices;
+  traceId = 0;
   private events: TraceEvent[] = [];
 
   constructor(private readonly host: TraceHost) {
@@ -76,6 +77,9 @@ export class TracePlayer implements TraceTarget {
     openTab('/');
     await this.waitForWrites();
     this.events = events;
+    // As in replay, ticks fall on the trace's whole seconds.
+    clock.advanceTime(1000 - (clock.monotonicMs % 1000));
+    this.host.saveTime();
     store.setState({
       bluetoothState: 'poweredOn',
       playback: {
@@ -89,7 +93,7 @@ export class TracePlayer implements TraceTarget {
       },
     });
     services.system.state.setState({ isForeground: true });
-    this.selectTraceDevices();
+    this.selectTraceDevices(clock.monotonicMs);
     await this.waitForWrites();
   }
 
@@ -97,7 +101,7 @@ export class TracePlayer implements TraceTarget {
   async restorePlayback(playback: TracePlayback): Promise<void> {
     const response = await caches.match(CACHE_KEY);
     this.events = response ? parseTrace(await response.text()) : [];
-    this.selectTraceDevices();
+    this.selectTraceDevices(playback.originMs);
     for (const event of this.events.slice(0, playback.eventIndex)) if ('device' in event) applyTraceEvent(this, event);
     if (this.events[playback.eventIndex - 1]?.type !== 'kill') await this.launchApp();
     await this.playEvents(playback, this.host.clock.monotonicMs);
@@ -110,10 +114,11 @@ export class TracePlayer implements TraceTarget {
       const event = events[index];
       const eventMs = playback.originMs + event.tMs;
       const isDue = eventMs <= endMs || playback.isSkipping || !this.isAppRunning();
-      for (const isWholeSecond of iterateSeconds(host.clock, isDue ? eventMs : endMs)) {
+      const clockSteps = iterateSeconds(host.clock, isDue ? eventMs : endMs);
+      while (!clockSteps.next().done) {
         host.clock.emitTick();
         // What survives a kill depends on the time of the last write, so writes must keep pace before one.
-        if (isWholeSecond && this.isKillImminent(playback, index)) await this.waitForWrites();
+        if (this.isKillImminent(playback, index)) await this.waitForWrites();
       }
       if (!isDue) return host.store.setState({ playback: { ...playback, eventIndex: index } });
       if (event.type === 'packet') {
@@ -130,7 +135,8 @@ export class TracePlayer implements TraceTarget {
     await this.endPlayback(playback);
   }
 
-  private selectTraceDevices(): void {
+  private selectTraceDevices(originMs: number): void {
+    this.traceId = originMs;
     for (const kind of DEVICE_KINDS) this.runtime.devices.disconnectDevice(kind);
     connectTraceDevices(this, this.events);
   }
@@ -153,8 +159,8 @@ export class TracePlayer implements TraceTarget {
     this.host.store.setState({ playback: null });
     if (!this.isAppRunning()) await this.launchApp();
     await runtime.recorder.finishWorkout();
-    for (const kind of DEVICE_KINDS) await runtime.devices.forgetDevice({ ...TRACE_DEVICES[kind], kind });
-    setTracePeripherals(this.services.bluetooth, this.events, false);
+    for (const kind of DEVICE_KINDS) await runtime.devices.forgetDevice(getTraceDevice(this, kind));
+    setTracePeripherals(this, this.events, false);
     for (const device of preferredDevices) runtime.devices.connectDevice(device);
     await runtime.startLog.saveState(startLog);
     openTab('/history');

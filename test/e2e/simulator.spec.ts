@@ -66,6 +66,20 @@ test.describe('in a wide window', () => {
     });
   }
 
+  test('carries no counter baseline from one trace into the next', async ({ app, page }) => {
+    const { events } = JSON.parse(readFileSync('test/traces/drop-and-pause.json', 'utf8'));
+    const packets = events.filter(({ characteristic }) => characteristic === '2acd');
+    for (const tracePackets of [packets.slice(0, 2), packets.slice(4, 6)]) {
+      const buffer = Buffer.from(JSON.stringify({ events: [{ tMs: 0, type: 'start' }, ...tracePackets] }));
+      await chooseTrace(app, { name: 'part.json', mimeType: 'application/json', buffer });
+      await app.pressButton('Skip to the end');
+      await expect(page).toHaveURL(/\/history/);
+    }
+    const [first, second] = await app.queryDatabase('SELECT distanceM, treadmillId FROM workouts');
+    expect([first.distanceM, second.distanceM]).toEqual([6, 6]);
+    expect(second.treadmillId).not.toBe(first.treadmillId);
+  });
+
   test('names the cause when a trace cannot be played', async ({ app, page }) => {
     await chooseTrace(app, { name: 'cut.json', mimeType: 'application/json', buffer: Buffer.from('{"events": [') });
     await expect(page.getByText('cut.json: invalid JSON')).toBeVisible();
