@@ -4,8 +4,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AnimatedBackground } from '@/components/backgrounds/AnimatedBackground';
 import { LapLine, LastSplits } from '@/components/tiles/LapLine';
-import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
 import { ZoneBand } from '@/components/tiles/ZoneBand';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import type { Size } from '@/lib/layouts/tileText';
 import { mergeClasses } from '@/lib/theme/mergeClasses';

@@ -1,21 +1,17 @@
 import { router } from 'expo-router';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { subscribeToWorkoutFeedback } from '@/lib/activity/subscribeToWorkoutFeedback';
-import { useLiveState, useRuntime, useUnits } from '@/lib/hooks/useRuntime';
+import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
 import { formatStatusLine } from '@/lib/metrics/metrics';
 
 export function RunningWorkoutBar(): ReactElement | null {
-  const runtime = useRuntime();
   const units = useUnits();
   const line = useLiveState(useShallow(({ workout }) => workout && formatStatusLine(workout, units)));
-  // The tabs anchor the stack, so this bar stays mounted under every other screen.
-  useEffect(() => subscribeToWorkoutFeedback(runtime), [runtime]);
   if (!line) return null;
   return (
     <Pressable

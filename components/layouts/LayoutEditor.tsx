@@ -5,14 +5,14 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DiscardChangesDialog } from '@/components/settings/DiscardChangesDialog';
+import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { CONTENT_WIDTH_CLASSES, Screen } from '@/components/shell/Screen';
-import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { upsertLayout, validateLayout } from '@/lib/layouts/editLayouts';
 import type { ScreenLayout } from '@/lib/layouts/screenLayout';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SizedText } from '@/components/tiles/SizedText';
 import { TileFrame, type TileProps } from '@/components/tiles/TileFrame';
 import { TileGrid } from '@/components/tiles/TileGrid';
-import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import type { Tile } from '@/lib/layouts/screenLayout';
 import { METRICS } from '@/lib/metrics/metrics';
 

@@ -1,13 +1,12 @@
 import { type ReactElement, useRef, useState } from 'react';
 
+import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { DialogActions } from '@/components/ui/modal-layer';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import type { ParseResult } from '@/lib/input/parseDecimal';
-
-import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface NumberFormProps {
   label: string;

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { ProGate } from '@/components/billing/ProGate';
+import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/button';
@@ -18,7 +19,6 @@ import { ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 import { DEFAULT_ZONE_BOUNDS } from '@/lib/workout/zones';
 
-import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { useSaveSettings } from './useSaveSettings';
 
 const TITLE = 'Heart-rate zones';

@@ -1,12 +1,12 @@
 import { type ComponentType, type ReactElement, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { placeTiles } from '@/lib/layouts/placeTiles';
 import type { Tile } from '@/lib/layouts/screenLayout';
 
 import { MetricTile } from './MetricTile';
 import type { TileProps } from './TileFrame';
-import { useMeasuredSize } from './useMeasuredSize';
 
 interface TileGridProps {
   tiles: Tile[];

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMeasuredSize } from '@/components/tiles/useMeasuredSize';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 
 /** TV dimensions are written for a display of this size and multiplied by `scale`. */
 const REFERENCE_SIZE = { width: 960, height: 540 };

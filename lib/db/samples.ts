@@ -46,10 +46,10 @@ export function decodeSampleRow(row: SampleRow): Sample {
   };
 }
 
-/** Append-only and idempotent: a second that is already stored is never overwritten. */
+/** Idempotent, so that a write whose result is unknown can be repeated. */
 export async function insertSamples(database: Database, workoutId: string, samples: readonly Sample[]): Promise<void> {
   await database.runAsync(
-    `INSERT OR IGNORE INTO samples
+    `INSERT OR REPLACE INTO samples
      SELECT ${WORKOUT_KEY_SQL}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
      FROM json_each(?)`,
     [workoutId, JSON.stringify(samples.map(encodeSampleRow))],

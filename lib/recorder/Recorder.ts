@@ -122,8 +122,8 @@ export class Recorder {
     let { session } = this;
     if (this.unfinishedWorkout) {
       const { workout, samples, checkpoint } = this.unfinishedWorkout;
-      // Copies leave the stored state intact for Resume, should the write fail.
-      session = this.createSession(new Recording(workout, { ...checkpoint.recording }, [...samples], new Sensors(), 0));
+      // The copy leaves the stored state intact for Resume, should the write fail.
+      session = this.createSession(new Recording(workout, { ...checkpoint.recording }, samples, new Sensors(), 0));
     }
     if (!session) return null;
     this.pendingFinish = this.completeSession(session).finally(() => {
@@ -150,7 +150,7 @@ export class Recorder {
 
   private async completeSession({ recording, writer }: Session): Promise<string> {
     const { id } = recording.getWorkout();
-    recording.closeSamples();
+    recording.pauseTimer();
     await writer.writeCompletion(this.hooks.onComplete);
     this.session = null;
     this.unfinishedWorkout = null;

@@ -35,49 +35,45 @@ export class RecordingWriter {
     );
   }
 
-  writeProgress(): Promise<void> {
-    return this.runWrite(async (transaction, writeSamples) => {
-      // Packets arrive between statements, so the checkpoint is copied in the same turn as the samples.
+  async writeProgress(): Promise<void> {
+    const { recording, clock } = this;
+    this.committedCount = await this.runTransaction(async (transaction) => {
+      // Packets arrive between statements, so all that is written is copied before the first one.
+      const workout = recording.getWorkout();
+      const sampleCount = recording.samples.length;
+      const newSamples = recording.samples.slice(this.committedCount);
       const checkpoint = structuredClone({
-        monotonicMs: this.clock.getMonotonicMs(),
-        epochMs: this.clock.getEpochMs(),
-        startMs: this.recording.startMs,
-        recording: this.recording.state,
+        monotonicMs: clock.getMonotonicMs(),
+        epochMs: clock.getEpochMs(),
+        startMs: recording.startMs,
+        recording: recording.state,
         counters: this.sensors.treadmill.counters,
       });
-      await saveCheckpoint(transaction, await writeSamples(), checkpoint);
+      await saveWorkout(transaction, workout);
+      await insertSamples(transaction, workout.id, newSamples);
+      await saveCheckpoint(transaction, workout.id, checkpoint);
+      return sampleCount;
     });
   }
 
   writeCompletion(onComplete: CompletionHook): Promise<void> {
-    return this.runWrite(async (transaction, writeSamples) => {
-      const workoutId = await writeSamples();
-      await saveDerivedData(transaction, deriveWorkoutData(this.recording.getWorkout(), this.recording.samples));
-      await deleteCheckpoint(transaction, workoutId);
-      await onComplete(transaction, workoutId);
+    const samples = this.recording.getFinalSamples();
+    const data = deriveWorkoutData(this.recording.getWorkout(), samples);
+    const { id } = data.workout;
+    return this.runTransaction(async (transaction) => {
+      await saveDerivedData(transaction, data);
+      await insertSamples(transaction, id, samples.slice(Math.min(this.committedCount, samples.length - 1)));
+      await deleteCheckpoint(transaction, id);
+      await onComplete(transaction, id);
     });
   }
 
-  /** `writeSamples` stores the workout row and the uncommitted samples, and resolves to the workout id. */
-  private async runWrite(
-    write: (transaction: Database, writeSamples: () => Promise<string>) => Promise<void>,
-  ): Promise<void> {
-    const { samples, state } = this.recording;
-    let sampleCount = 0;
-    this.lastAttemptSec = state.t;
+  private async runTransaction<Result>(task: (transaction: Database) => Promise<Result>): Promise<Result> {
+    this.lastAttemptSec = this.recording.state.t;
     try {
-      await this.database.runTransaction((transaction) =>
-        write(transaction, async () => {
-          const workout = this.recording.getWorkout();
-          const newSamples = samples.slice(this.committedCount);
-          sampleCount = samples.length;
-          await saveWorkout(transaction, workout);
-          await insertSamples(transaction, workout.id, newSamples);
-          return workout.id;
-        }),
-      );
-      this.committedCount = sampleCount;
+      const result = await this.database.runTransaction(task);
       this.hasError = false;
+      return result;
     } catch (error) {
       this.hasError = true;
       throw error;

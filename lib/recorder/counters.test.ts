@@ -172,10 +172,10 @@ test('takes a new baseline on a change of treadmill', async () => {
   await expectTotals(driver, { distanceM: 300, treadmillId: 'second' });
 });
 
-test('keeps a counter step that arrives after the last whole second', async () => {
+test('keeps a counter step that arrives after the last whole second, and adds no second for it', async () => {
   const driver = await startRecording({}, { distanceM: 100 });
   await driver.runSeconds(30, { distanceM: 100 });
   await driver.phone.advanceClock(600);
   await driver.runSeconds(1, { distanceM: 200 });
-  await expectTotals(driver, { distanceM: 100, durationSec: 32 });
+  await expectTotals(driver, { distanceM: 100, durationSec: 31 });
 });

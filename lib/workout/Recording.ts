@@ -142,17 +142,17 @@ export class Recording {
     if (!this.state.pause && t !== undefined && t !== lapMarksSec.at(-1)) lapMarksSec.push(t);
   }
 
-  /** Stops the timer, and samples the last partial second if it holds distance or is the only one. */
-  closeSamples(): void {
-    const { state } = this;
-    const t = (state.pause?.startSec ?? state.t) + 1;
-    const lastSample = this.samples.at(-1);
-    if (state.pause?.reason !== 'idle' && (state.hasUnsampledTotals || !lastSample)) {
-      const { speedMps, inclinePct, hr } = lastSample ?? this.sensors.getReadings(this.startMs);
-      this.appendSample({ ...this.createSample(t, this.sensors, false), speedMps, inclinePct, hr });
-      state.t = Math.max(state.t, t);
-    }
-    this.pauseTimer();
+  /**
+   * The samples to store at Finish, at least one. The last takes in the totals of the partial second after it,
+   * so that both the time and the distance are the ones that the runner last saw.
+   */
+  getFinalSamples(): Sample[] {
+    const { samples, state } = this;
+    const current = this.createSample(state.t, this.sensors, false);
+    const lastSample = samples.at(-1);
+    if (!lastSample) return [{ ...current, t: 1 }];
+    if (!state.hasUnsampledTotals) return [...samples];
+    return [...samples.slice(0, -1), { ...lastSample, distanceM: current.distanceM, kcal: current.kcal }];
   }
 
   private convertToSec(timeMs: number): number {

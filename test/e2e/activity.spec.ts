@@ -4,9 +4,6 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { finishWorkout, startWorkout } from './workoutActions';
 
-/** Each packet arrives just after its second is sampled, so Finish adds one sample for the last packet's distance. */
-const CLOSING_SAMPLE_COUNT = 1;
-
 function getTile(page: Page, label: string) {
   return page.getByRole('group', { name: new RegExp(`^${label} `) });
 }
@@ -43,9 +40,7 @@ test('acceptance 3: a 20 s drop keeps the timer running, marks gap samples and r
   expect(await getWorkoutState(page)).toBe('recording');
 
   await finishWorkout(app);
-  expect(await app.queryDatabase('SELECT count(*) AS sampleCount FROM samples')).toEqual([
-    { sampleCount: 60 + CLOSING_SAMPLE_COUNT },
-  ]);
+  expect(await app.queryDatabase('SELECT count(*) AS sampleCount FROM samples')).toEqual([{ sampleCount: 60 }]);
   expect(await app.queryDatabase('SELECT DISTINCT gap FROM samples WHERE t BETWEEN 31 AND 50')).toEqual([{ gap: 1 }]);
   expect(await app.queryDatabase('SELECT DISTINCT gap FROM samples WHERE t <= 30 OR t > 55')).toEqual([{ gap: 0 }]);
 });
@@ -61,7 +56,7 @@ test('acceptance 4: after a force-quit, Finish on the banner saves the data up t
   await app.pressButton('Finish');
   await expect(page).toHaveURL(/\/summary\//);
   expect(await app.queryDatabase('SELECT state, durationSec, distanceM FROM workouts')).toEqual([
-    { state: 'completed', durationSec: 20 + CLOSING_SAMPLE_COUNT, distanceM: 60 },
+    { state: 'completed', durationSec: 20, distanceM: 60 },
   ]);
 });
 
@@ -146,9 +141,7 @@ test('shows a failed write and a failed Finish, and loses nothing', async ({ app
   await app.queryDatabase('PRAGMA query_only = OFF');
   await app.pressButton('Try again');
   await expect(page).toHaveURL(/\/summary\//);
-  expect(await app.queryDatabase('SELECT count(*) AS sampleCount FROM samples')).toEqual([
-    { sampleCount: 30 + CLOSING_SAMPLE_COUNT },
-  ]);
+  expect(await app.queryDatabase('SELECT count(*) AS sampleCount FROM samples')).toEqual([{ sampleCount: 30 }]);
 });
 
 test('waits for a treadmill and starts when it connects', async ({ app, page }) => {
