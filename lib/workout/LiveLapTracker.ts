@@ -32,6 +32,7 @@ export class LiveLapTracker {
   private track: Track | null = null;
   private boundaries = [TRACK_START];
   private stepStartIndex = 0;
+  private totalM = 0;
   private markCount = 0;
 
   /** `distanceM` is the running total, which may be a packet ahead of the track. */
@@ -48,14 +49,15 @@ export class LiveLapTracker {
 
   private updateBoundaries(track: Track, rules: LapRules): void {
     const isSameTrack = track === this.track;
-    if (isSameTrack && track.stepStartIndex === this.stepStartIndex && rules.lapMarksSec.length === this.markCount)
-      return;
+    const totalM = getDistanceAt(track.points, track.points.length);
+    if (isSameTrack && totalM === this.totalM && rules.lapMarksSec.length === this.markCount) return;
     const { boundaries } = this;
     const firstOpenSec = isSameTrack ? this.stepStartIndex : 0;
     while (boundaries.length > 1 && boundaries[boundaries.length - 1].timerSec >= firstOpenSec) boundaries.pop();
     boundaries.push(...findLapBoundaries(track.points, rules, boundaries[boundaries.length - 1]));
     this.track = track;
     this.stepStartIndex = track.stepStartIndex;
+    this.totalM = totalM;
     this.markCount = rules.lapMarksSec.length;
   }
 }

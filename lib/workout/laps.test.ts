@@ -50,6 +50,13 @@ test('spreads a 100 m step over the seconds before it, in proportion to speed', 
   expect([9, 19, 29, 39].map((index) => Math.round(points[index].distanceM))).toEqual([20, 20, 60, 100]);
 });
 
+test('gives an even pace when a late packet puts two steps into one second', () => {
+  const samples = createSamples(Array(20).fill(3));
+  samples[4].distanceM = samples[3].distanceM;
+  const { points } = buildTrack(samples, []);
+  expect(points.map(({ distanceM }) => Math.round(distanceM))).toEqual(samples.map(({ t }) => t * 3));
+});
+
 test('gives laps of at least a second that sum to the totals', () => {
   const property = fc.property(workoutArbitrary, ({ speeds, resolutionM, ...rules }) => {
     const samples = createSamples(speeds, resolutionM);

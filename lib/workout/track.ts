@@ -1,9 +1,12 @@
 import type { Sample, TimeRange, TrackPoint } from './types';
 
+/** Packets arrive with jitter, so the steps of a fine counter are spread together until they span this long. */
+const MIN_STEP_DURATION_SEC = 10;
+
 /** The counted seconds of a workout. `points[i]` ends at `i + 1` seconds of timer time. */
 export interface Track {
   points: TrackPoint[];
-  /** Index of the first point after the latest distance step. */
+  /** Index of the first point that the next distance step will be spread over. */
   stepStartIndex: number;
 }
 
@@ -38,7 +41,7 @@ function spreadDistanceStep(points: TrackPoint[], startIndex: number, totalM: nu
   points[lastIndex].distanceM = totalM;
 }
 
-/** Amortised O(1): each point is spread once. */
+/** Amortised O(1): each point is spread at most `MIN_STEP_DURATION_SEC` times. */
 export function appendToTrack(track: Track, sample: Sample): void {
   const { points } = track;
   const { t, speedMps, inclinePct, kcal, hr, gap } = sample;
@@ -46,7 +49,7 @@ export function appendToTrack(track: Track, sample: Sample): void {
   points.push({ t, speedMps, inclinePct, distanceM, kcal, hr, gap });
   if (sample.distanceM !== null && sample.distanceM > distanceM) {
     spreadDistanceStep(points, track.stepStartIndex, sample.distanceM);
-    track.stepStartIndex = points.length;
+    if (points.length - track.stepStartIndex >= MIN_STEP_DURATION_SEC) track.stepStartIndex = points.length;
   }
 }
 
