@@ -117,6 +117,18 @@ test('keeps the samples of failed writes, reports the failure and writes them la
   expect(await countStoredSamples()).toBe(25);
 });
 
+test('queues one write, not a backlog, while the database is busy', async () => {
+  await driver.runSeconds(1);
+  let releaseDatabase;
+  void phone.runtime.database.runTransaction(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  await driver.runSeconds(99);
+  phone.database.onStatement = jest.fn();
+  releaseDatabase();
+  await phone.flushPromises();
+  expect(phone.database.onStatement.mock.calls.filter(([sql]) => sql.startsWith('BEGIN'))).toHaveLength(1);
+  expect(await countStoredSamples()).toBe(100);
+});
+
 test('keeps the workout, paused, when Finish cannot write', async () => {
   await driver.runSeconds(12);
   failWrites();

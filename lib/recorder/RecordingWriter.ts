@@ -17,6 +17,8 @@ export type CompletionHook = (transaction: Database, workoutId: string) => Promi
 export class RecordingWriter {
   hasError = false;
   private lastAttemptSec: number;
+  /** A write that has not begun will take in all later samples, so a slow database builds no backlog. */
+  private isWriteQueued = false;
 
   constructor(
     private readonly database: DatabaseClient,
@@ -31,7 +33,9 @@ export class RecordingWriter {
   isWriteDue(): boolean {
     const { samples, state } = this.recording;
     return (
-      state.t - this.lastAttemptSec >= WRITE_INTERVAL_SEC && (this.hasError || samples.length > this.committedCount)
+      !this.isWriteQueued &&
+      state.t - this.lastAttemptSec >= WRITE_INTERVAL_SEC &&
+      (this.hasError || samples.length > this.committedCount)
     );
   }
 
@@ -70,11 +74,16 @@ export class RecordingWriter {
 
   private async runTransaction<Result>(task: (transaction: Database) => Promise<Result>): Promise<Result> {
     this.lastAttemptSec = this.recording.state.t;
+    this.isWriteQueued = true;
     try {
-      const result = await this.database.runTransaction(task);
+      const result = await this.database.runTransaction((transaction) => {
+        this.isWriteQueued = false;
+        return task(transaction);
+      });
       this.hasError = false;
       return result;
     } catch (error) {
+      this.isWriteQueued = false;
       this.hasError = true;
       throw error;
     }
