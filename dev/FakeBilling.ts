@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
 import {
   type BillingService,
   INACTIVE_ENTITLEMENT,
@@ -11,8 +14,6 @@ import {
 import type { Clock } from '@/lib/services/Clock';
 import type { KeyValueStore, Unsubscribe } from '@/lib/services/types';
 import { createPersistedStore, type PersistedStore } from '@/stores/createPersistedStore';
-import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
 
 export const SLOW_RESPONSE_DELAY_MS = 20_000;
 

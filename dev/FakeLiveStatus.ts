@@ -1,5 +1,6 @@
-import type { LiveStatus, LiveStatusContent } from '@/lib/live-status/LiveStatus';
 import { createStore } from 'zustand/vanilla';
+
+import type { LiveStatus, LiveStatusContent } from '@/lib/live-status/LiveStatus';
 
 interface FakeLiveStatusState {
   /** What the lock screen shows. */

@@ -1,7 +1,8 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { SocialUploader, UploadFile, UploadStatus } from '@/lib/export/SocialUploader';
 import { ExportError } from '@/lib/export/types';
 import type { KeyValueStore } from '@/lib/services/types';
-import type { StoreApi } from 'zustand/vanilla';
 
 import { createFakeStore } from './createFakeStore';
 

@@ -1,11 +1,13 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Units } from '@/lib/format/units';
 import type { HapticPattern, SystemService, SystemState } from '@/lib/services/SystemService';
-import { createStore } from 'zustand/vanilla';
 
 /** Records the system calls that the app makes. */
 export class FakeSystem implements SystemService {
   readonly state = createStore<SystemState>(() => ({
     isForeground: true,
+    colorScheme: 'light',
     fontScale: 1,
     isReducedMotionEnabled: false,
     isScreenReaderEnabled: false,

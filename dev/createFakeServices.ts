@@ -1,7 +1,8 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { Clock } from '@/lib/services/Clock';
 import type { KeyValueStore } from '@/lib/services/types';
 import { FakeHealth } from '@/test/FakeHealth';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { FakeBilling } from './FakeBilling';
 import { FakeBle } from './FakeBle';

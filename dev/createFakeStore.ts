@@ -1,6 +1,7 @@
-import type { KeyValueStore } from '@/lib/services/types';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStore } from '@/lib/services/types';
 
 /** The state of a stand-in, kept across a force-quit of the app. */
 export function createFakeStore<State>(

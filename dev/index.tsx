@@ -2,6 +2,8 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
+import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
+
 import { SimulatorPage } from './panel/SimulatorPage';
 import { acquireTabLock, followBrowserSettings } from './simulator/browser';
 import { Simulator } from './simulator/Simulator';
@@ -14,4 +16,8 @@ followBrowserSettings(simulator.services.system);
 const tabLock = acquireTabLock();
 void tabLock.then((isAcquired) => (isAcquired ? simulator.startSimulation() : undefined));
 
-registerRootComponent(() => <SimulatorPage simulator={simulator} tabLock={tabLock} />);
+registerRootComponent(() => (
+  <RuntimeProvider runtime={simulator.runtime}>
+    <SimulatorPage simulator={simulator} tabLock={tabLock} />
+  </RuntimeProvider>
+));

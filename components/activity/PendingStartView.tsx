@@ -14,7 +14,8 @@ import type { ConnectionState } from '@/stores/deviceStore';
 function describeNextStep({ bluetoothState, treadmill }: ConnectionState): string {
   if (bluetoothState === 'poweredOff') return 'Bluetooth is off. Turn it on to connect your treadmill.';
   if (bluetoothState === 'unauthorized') return 'Stillmile isn’t allowed to use Bluetooth. Open Devices to allow it.';
-  if (treadmill) return `Recording starts as soon as ${treadmill.name} connects. Check that it’s switched on.`;
+  if (treadmill)
+    return `Recording starts as soon as ${treadmill.name} connects. Check that it’s switched on, and keep Stillmile open until then.`;
   return 'Choose your treadmill in Devices. Recording starts when you come back.';
 }
 

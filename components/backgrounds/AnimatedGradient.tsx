@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { css } from 'react-native-reanimated';
 
 import { useSystemState } from '@/lib/hooks/useRuntime';
@@ -16,7 +16,7 @@ const SCROLL_KEYFRAMES = css.keyframes({
 const FADE_KEYFRAMES = css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } });
 
 function GradientLayer({ gradient }: { gradient: Gradient }): ReactElement {
-  const [first, second, third] = useColorScheme() === 'dark' ? gradient.dark : gradient.light;
+  const [first, second, third] = gradient[useSystemState((state) => state.colorScheme)];
   return (
     <LinearGradient
       colors={[first, second, third, second, first]}

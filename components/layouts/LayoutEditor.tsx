@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
+import { DiscardChangesGuard } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { CONTENT_WIDTH_CLASSES, Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/button';
@@ -26,14 +24,12 @@ const MIN_TWO_COLUMN_WIDTH_DP = 540;
 
 export function LayoutEditor({ title, initialLayout }: { title: string; initialLayout: ScreenLayout }): ReactElement {
   const { layouts, services } = useRuntime();
-  const navigation = useNavigation();
   const showToast = useToast();
   const [size, handleLayout] = useMeasuredSize();
   const scrollRef = useRef<ScrollView>(null);
   const [draft, setDraft] = useState(initialLayout);
   const [previewMode, setPreviewMode] = useState<PreviewMode>(draft.forTv ? 'TV' : 'Portrait');
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { layout, errors } = validateLayout(draft, useStore(layouts));
   const save = useMutation({
     mutationFn: (validLayout: ScreenLayout) => layouts.saveState((state) => upsertLayout(state, validLayout)),
@@ -41,7 +37,6 @@ export function LayoutEditor({ title, initialLayout }: { title: string; initialL
   });
 
   const hasChanges = !save.isSuccess && JSON.stringify(draft) !== JSON.stringify(initialLayout);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   // Runs after the render that releases the guard.
   useEffect(() => {
     if (save.isSuccess) navigateBack();
@@ -96,12 +91,7 @@ export function LayoutEditor({ title, initialLayout }: { title: string; initialL
           </ScrollView>
         </View>
       </View>
-      {blockedAction && (
-        <DiscardChangesDialog
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardChangesGuard hasChanges={hasChanges} />
     </Screen>
   );
 }

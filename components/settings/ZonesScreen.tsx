@@ -1,12 +1,10 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { ProGate } from '@/components/billing/ProGate';
-import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
+import { DiscardChangesGuard } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/button';
@@ -26,16 +24,13 @@ const TITLE = 'Heart-rate zones';
 function ZonesForm(): ReactElement {
   const { maxHr, zoneBounds } = useStore(useRuntime().settings);
   const saveSettings = useSaveSettings();
-  const navigation = useNavigation();
   const palette = usePalette();
   const [texts, setTexts] = useState(zoneBounds.map(String));
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { bounds, fields } = parseZoneBounds(texts);
   const invalidIndex = status === 'rejected' ? fields.findIndex(({ error }) => error !== null) : -1;
 
-  usePreventRemove(!shallow(bounds, zoneBounds), ({ data }) => setBlockedAction(data.action));
-  // In an effect, so that the guard above has seen the saved bounds.
+  // In an effect, so that the guard has seen the saved bounds.
   useEffect(() => {
     if (status === 'saved') navigateBack();
   }, [status]);
@@ -82,12 +77,7 @@ function ZonesForm(): ReactElement {
         ))}
       </ListSection>
       <Button variant="outline" label="Reset to default" onPress={() => setTexts(DEFAULT_ZONE_BOUNDS.map(String))} />
-      {blockedAction && (
-        <DiscardChangesDialog
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardChangesGuard hasChanges={!shallow(bounds, zoneBounds)} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import '../../global.css';
 
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Runtime } from '@/lib/runtime/createRuntime';
 
@@ -9,10 +9,11 @@ import { RuntimeProvider } from './RuntimeProvider';
 
 const routeContext = require.context('../../app', true, /\.tsx$/);
 
-export function AppRoot({ runtime }: { runtime: Runtime }): ReactElement {
+/** Memoised, because ExpoRoot remounts every screen when it renders again. */
+export const AppRoot = memo(function AppRoot({ runtime }: { runtime: Runtime }): ReactElement {
   return (
     <RuntimeProvider runtime={runtime}>
       <ExpoRoot context={routeContext} />
     </RuntimeProvider>
   );
-}
+});

@@ -1,11 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { DiscardChangesGuard } from '@/components/shell/DiscardChanges';
 import { Button, IconButton } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Heading, Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { formatStartTime } from '@/lib/format/dates';
@@ -16,12 +14,9 @@ import type { Workout } from '@/lib/workout/types';
 /** Stores each keystroke, so that no way of leaving loses the title, a force-quit included. */
 function TitleEditor({ workout, onClose }: { workout: Workout; onClose: () => void }): ReactElement {
   const [text, setText] = useState(workout.title);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const navigation = useNavigation();
   const { mutate: renameWorkout, isError } = useRenameWorkout(workout.id);
   const refreshWorkouts = useRefreshWorkouts();
   useEffect(() => refreshWorkouts, [refreshWorkouts]);
-  usePreventRemove(isError, ({ data }) => setBlockedAction(data.action));
 
   function saveTitle(input: string, onSuccess?: () => void): void {
     setText(input);
@@ -44,16 +39,7 @@ function TitleEditor({ workout, onClose }: { workout: Workout; onClose: () => vo
         onSubmitEditing={() => saveTitle(text, onClose)}
       />
       <Button variant="secondary" label={isError ? 'Try again' : 'Done'} onPress={() => saveTitle(text, onClose)} />
-      {blockedAction && (
-        <ConfirmDialog
-          title="Leave without the new title?"
-          description="The workout is saved, but the title you typed isn’t."
-          confirmLabel="Leave"
-          cancelLabel="Stay"
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardChangesGuard hasChanges={isError} description="The workout is saved, but the title you typed isn’t." />
     </View>
   );
 }

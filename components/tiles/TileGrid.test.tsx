@@ -14,7 +14,8 @@ test('renders only the tiles whose formatted value changed', () => {
   const renderSpy = jest.spyOn(metricTileModule, 'MetricTile');
   const live = createLiveStore();
   live.setState({ readings: { speedMps: 3, inclinePct: 1, hr: 142 }, workout: createLiveWorkout() });
-  const runtime = { live, settings: createStore(() => ({ units: 'km' })) } as unknown as Runtime;
+  const services = { system: { state: createStore(() => ({ isForeground: true })) } };
+  const runtime = { live, services, settings: createStore(() => ({ units: 'km' })) } as unknown as Runtime;
   render(
     <RuntimeContext value={runtime}>
       <TileGrid tiles={STANDARD_LAYOUTS[0].tiles} />

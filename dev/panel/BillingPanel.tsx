@@ -1,8 +1,9 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
 import { Button } from '@/components/ui/button';
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { Simulator } from '../simulator/Simulator';
 

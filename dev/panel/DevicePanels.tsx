@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
 import { Button } from '@/components/ui/button';
 import { ListSection } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { formatCalories, formatDistance, formatDuration, joinQuantity } from '@/lib/format/quantities';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { FieldSelector, FieldSlider, FieldSwitch, type PanelProps } from './controls';
 import { createReading } from '../simulator/SimulatedDevices';

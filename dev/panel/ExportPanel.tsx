@@ -1,10 +1,11 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { formatCount, formatDistance, formatDuration, joinQuantity } from '@/lib/format/quantities';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { HealthOutcome } from '@/test/FakeHealth';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import type { Simulator } from '../simulator/Simulator';
 

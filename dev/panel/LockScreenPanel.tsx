@@ -1,13 +1,14 @@
-import { Wordmark } from '@/components/shell/Wordmark';
-import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
-import { Text } from '@/components/ui/text';
-import type { LiveStatusContent } from '@/lib/live-status/LiveStatus';
-import { type ColorToken, PALETTES, ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 import { router } from 'expo-router';
 import { vars } from 'nativewind';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { Wordmark } from '@/components/shell/Wordmark';
+import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
+import { Text } from '@/components/ui/text';
+import type { LiveStatusContent } from '@/lib/live-status/LiveStatus';
+import { type ColorToken, PALETTES, ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 
 import type { Simulator } from '../simulator/Simulator';
 

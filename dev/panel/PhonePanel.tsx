@@ -1,7 +1,8 @@
-import { ListSection, SwitchRow } from '@/components/ui/list';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import { ListSection, SwitchRow } from '@/components/ui/list';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 
 import { FieldSwitch, type PanelProps, PanelRow } from './controls';
 import { setFontScale } from '../simulator/browser';

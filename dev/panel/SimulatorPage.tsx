@@ -1,13 +1,13 @@
-import { AppRoot } from '@/components/shell/AppRoot';
-import { RuntimeProvider } from '@/components/shell/RuntimeProvider';
-import { Button, IconButton } from '@/components/ui/button';
-import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, use, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppRoot } from '@/components/shell/AppRoot';
+import { Button, IconButton } from '@/components/ui/button';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
 
 import type { PanelProps } from './controls';
 import { DisplayPanels, SimulatorPanel } from './SimulatorPanel';
@@ -60,59 +60,52 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
   const hasDisplayColumn = isWide && width - frameStyle.maxWidth - 2 * STAGE_PADDING_PX >= 2 * PANEL_WIDTH_PX;
   const isAppCovered = !isWide && isPanelOpen;
   return (
-    <RuntimeProvider runtime={simulator.runtime}>
-      <View className="flex-1 flex-row bg-muted">
-        <div
-          inert={isAppCovered}
-          className="flex min-w-0 flex-1 items-center justify-center gap-6"
-          style={{ padding: isWide ? STAGE_PADDING_PX : 0 }}
+    <View className="flex-1 flex-row bg-muted">
+      <div
+        inert={isAppCovered}
+        className="flex min-w-0 flex-1 items-center justify-center gap-6"
+        style={{ padding: isWide ? STAGE_PADDING_PX : 0 }}
+      >
+        <View
+          testID="phone"
+          className={
+            isWide ? 'h-full w-full overflow-hidden rounded-[32px] border-black ring-1 ring-input' : 'h-full w-full'
+          }
+          style={isWide ? frameStyle : undefined}
         >
-          <View
-            testID="phone"
-            className={
-              isWide ? 'h-full w-full overflow-hidden rounded-[32px] border-black ring-1 ring-input' : 'h-full w-full'
-            }
-            style={isWide ? frameStyle : undefined}
+          <AppRoot runtime={simulator.runtime} />
+        </View>
+        {hasDisplayColumn && (
+          <ScrollView
+            role="complementary"
+            aria-label="Other displays"
+            className="pointer-events-auto h-full max-h-[864px] max-w-[720px] flex-1"
+            contentContainerClassName="gap-6"
           >
-            <AppRoot runtime={simulator.runtime} />
-          </View>
-          {hasDisplayColumn && (
-            <ScrollView
-              role="complementary"
-              aria-label="Other displays"
-              className="pointer-events-auto h-full max-h-[864px] max-w-[720px] flex-1"
-              contentContainerClassName="gap-6"
-            >
-              <DisplayPanels simulator={simulator} />
-            </ScrollView>
-          )}
-        </div>
-        {isWide || isPanelOpen ? (
-          <View
-            className={isWide ? 'border-l border-border' : 'absolute inset-0'}
-            style={isWide ? { width: PANEL_WIDTH_PX } : undefined}
-          >
-            <SimulatorPanel
-              simulator={simulator}
-              hasDisplays={!hasDisplayColumn}
-              action={
-                isWide ? (
-                  <Button
-                    variant="outline"
-                    icon={RotateCw}
-                    label="Rotate"
-                    onPress={() => setIsLandscape(!isLandscape)}
-                  />
-                ) : (
-                  <IconButton icon={X} label="Close simulator" onPress={() => setIsPanelOpen(false)} />
-                )
-              }
-            />
-          </View>
-        ) : (
-          <PanelButton onPress={() => setIsPanelOpen(true)} />
+            <DisplayPanels simulator={simulator} />
+          </ScrollView>
         )}
-      </View>
-    </RuntimeProvider>
+      </div>
+      {isWide || isPanelOpen ? (
+        <View
+          className={isWide ? 'border-l border-border' : 'absolute inset-0'}
+          style={isWide ? { width: PANEL_WIDTH_PX } : undefined}
+        >
+          <SimulatorPanel
+            simulator={simulator}
+            hasDisplays={!hasDisplayColumn}
+            action={
+              isWide ? (
+                <Button variant="outline" icon={RotateCw} label="Rotate" onPress={() => setIsLandscape(!isLandscape)} />
+              ) : (
+                <IconButton icon={X} label="Close simulator" onPress={() => setIsPanelOpen(false)} />
+              )
+            }
+          />
+        </View>
+      ) : (
+        <PanelButton onPress={() => setIsPanelOpen(true)} />
+      )}
+    </View>
   );
 }

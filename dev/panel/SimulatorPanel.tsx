@@ -1,10 +1,11 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
 import { CONTENT_WIDTH_CLASSES } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Heading, Text } from '@/components/ui/text';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { BillingPanel } from './BillingPanel';
 import type { PanelProps } from './controls';

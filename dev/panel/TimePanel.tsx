@@ -1,7 +1,8 @@
-import { Button } from '@/components/ui/button';
-import { ListSection } from '@/components/ui/list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ListSection } from '@/components/ui/list';
 
 import { FieldSelector, type PanelProps, PanelRow } from './controls';
 

@@ -1,12 +1,13 @@
+import FilePlay from 'lucide-react-native/icons/file-play';
+import { type ChangeEvent, type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
 import { Button } from '@/components/ui/button';
 import { ListSection } from '@/components/ui/list';
 import { Progress } from '@/components/ui/progress';
 import { Text } from '@/components/ui/text';
 import { formatDuration } from '@/lib/format/quantities';
-import FilePlay from 'lucide-react-native/icons/file-play';
-import { type ChangeEvent, type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { type PanelProps, PanelRow } from './controls';
 

@@ -1,11 +1,12 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
 import { useIsTvConnected } from '@/components/tv/hooks';
 import { TvRoot } from '@/components/tv/TvRoot';
 import { ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import type { Size } from '@/lib/layouts/tileText';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Simulator } from '../simulator/Simulator';
 

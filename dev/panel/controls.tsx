@@ -1,9 +1,10 @@
-import { SwitchRow } from '@/components/ui/list';
-import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Text } from '@/components/ui/text';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { SwitchRow } from '@/components/ui/list';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 
 import type { Simulator } from '../simulator/Simulator';
 import type { SimulatorState } from '../simulator/simulatorStore';

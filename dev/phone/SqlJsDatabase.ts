@@ -1,5 +1,6 @@
-import type { Database, SqlValue } from '@/lib/db/Database';
 import initSqlJs, { type Database as Connection, type SqlJsStatic } from 'sql.js';
+
+import type { Database, SqlValue } from '@/lib/db/Database';
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
 

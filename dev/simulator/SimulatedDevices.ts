@@ -1,7 +1,8 @@
-import { FITNESS_MACHINE_FEATURE, HEART_RATE_MEASUREMENT, TREADMILL_DATA } from '@/lib/bluetooth/gatt';
-import type { TreadmillReading } from '@/lib/bluetooth/types';
 import { shallow } from 'zustand/shallow';
 import type { StoreApi } from 'zustand/vanilla';
+
+import { FITNESS_MACHINE_FEATURE, HEART_RATE_MEASUREMENT, TREADMILL_DATA } from '@/lib/bluetooth/gatt';
+import type { TreadmillReading } from '@/lib/bluetooth/types';
 
 import { encodeHeartRate, encodeTreadmillData } from '../encodePackets';
 import { createFakePeripheral, type FakeBle, type FakePeripheral } from '../FakeBle';

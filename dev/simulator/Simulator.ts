@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 import { insertCompletedWorkout } from '@/lib/db/workoutData';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import { createRuntime } from '@/lib/runtime/createRuntime';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeServices } from '../createFakeServices';
 import { FakeClock } from '../FakeClock';

@@ -1,7 +1,8 @@
-import { DEVICE_KINDS } from '@/lib/bluetooth/types';
-import type { Runtime } from '@/lib/runtime/createRuntime';
 import { router } from 'expo-router';
 import type { StoreApi } from 'zustand/vanilla';
+
+import { DEVICE_KINDS } from '@/lib/bluetooth/types';
+import type { Runtime } from '@/lib/runtime/createRuntime';
 
 import type { FakeServices } from '../createFakeServices';
 import type { FakeClock } from '../FakeClock';

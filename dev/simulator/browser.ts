@@ -13,9 +13,10 @@ function followMediaQuery(query: string, onChange: (isMatch: boolean) => void): 
 /** The browser's colour scheme, motion setting, font size and locale stand in for the phone's. */
 export function followBrowserSettings(system: FakeSystem): void {
   // NativeWind on the web reads the `dark` class, not the system setting.
-  followMediaQuery('(prefers-color-scheme: dark)', (isDark) =>
-    document.documentElement.classList.toggle('dark', isDark),
-  );
+  followMediaQuery('(prefers-color-scheme: dark)', (isDark) => {
+    document.documentElement.classList.toggle('dark', isDark);
+    system.state.setState({ colorScheme: isDark ? 'dark' : 'light' });
+  });
   followMediaQuery('(prefers-reduced-motion: reduce)', (isReducedMotionEnabled) =>
     system.state.setState({ isReducedMotionEnabled }),
   );

@@ -1,6 +1,7 @@
-import type { Services } from '@/lib/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Services } from '@/lib/services/Services';
 
 /** Real SQLite and AsyncStorage, whose writes fail while `isDiskFull` returns true. */
 export function createBrowserStorage(isDiskFull: () => boolean): Pick<Services, 'keyValueStore' | 'openDatabase'> {

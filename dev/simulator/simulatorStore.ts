@@ -1,8 +1,9 @@
+import { persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { BluetoothState } from '@/lib/bluetooth/BleTransport';
 import type { Device } from '@/stores/deviceStore';
 import type { StartLog } from '@/stores/startLogStore';
-import { persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface TracePlayback {
   fileName: string;

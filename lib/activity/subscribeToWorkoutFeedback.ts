@@ -1,7 +1,8 @@
 import { DEVICE_KINDS } from '@/lib/bluetooth/types';
 import { formatDuration } from '@/lib/format/quantities';
-import type { Runtime } from '@/lib/runtime/createRuntime';
-import type { Unsubscribe } from '@/lib/services/types';
+import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
+import type { ReadonlyStore } from '@/lib/services/types';
+import type { ConnectionState } from '@/stores/deviceStore';
 import type { LiveState, LiveWorkout } from '@/stores/liveStore';
 
 import { DEVICE_LABELS } from './workoutNotices';
@@ -28,9 +29,11 @@ function listAnnouncements(workout: LiveWorkout, previous: LiveWorkout): string[
 }
 
 /** Keeps the screen awake during a workout, and gives its events a haptic and an announcement, on any screen. */
-export function subscribeToWorkoutFeedback({ live, devices, services: { system } }: Runtime): Unsubscribe {
-  if (shouldKeepAwake(live.getState())) system.setKeepAwake(true);
-  const unsubscribeFromLive = live.subscribe((state, previous) => {
+export function subscribeToWorkoutFeedback(
+  { live, services: { system } }: RuntimeCore,
+  connections: ReadonlyStore<ConnectionState>,
+): void {
+  live.subscribe((state, previous) => {
     if (shouldKeepAwake(state) !== shouldKeepAwake(previous)) system.setKeepAwake(shouldKeepAwake(state));
     if (!previous.workout) return;
     if (!state.workout) return system.playHaptic('finish');
@@ -39,15 +42,11 @@ export function subscribeToWorkoutFeedback({ live, devices, services: { system }
     // A second announcement would interrupt the first.
     if (messages.length > 0) system.announceMessage(messages.join('. '));
   });
-  const unsubscribeFromConnections = devices.connections.subscribe((state, previous) => {
+  connections.subscribe((state, previous) => {
     if (!live.getState().workout) return;
     for (const kind of DEVICE_KINDS) {
       if (state[kind]?.status === 'connected' && previous[kind]?.status !== 'connected')
         system.announceMessage(`${DEVICE_LABELS[kind]} connected`);
     }
   });
-  return () => {
-    unsubscribeFromLive();
-    unsubscribeFromConnections();
-  };
 }

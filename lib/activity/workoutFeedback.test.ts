@@ -1,13 +1,11 @@
 import { startWorkout } from '@/lib/runtime/startWorkout';
 import { WorkoutDriver } from '@/test/WorkoutDriver';
 
-import { subscribeToWorkoutFeedback } from './subscribeToWorkoutFeedback';
 import { listWorkoutNotices } from './workoutNotices';
 
 async function startRecording() {
   const driver = await WorkoutDriver.createDriver();
   const { runtime, services } = driver.phone;
-  subscribeToWorkoutFeedback(runtime);
   startWorkout(runtime);
   await driver.runSeconds(10);
   const listNoticeTexts = () =>

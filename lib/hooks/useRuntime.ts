@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { canUseFeature, type ProFeature } from '@/lib/billing/tier';
@@ -17,8 +17,25 @@ export function useRuntime(): Runtime {
   return runtime;
 }
 
+/** Triggers no render in the background: Android queues each commit there, and mounts them all in one frame on resume. */
 export function useLiveState<Value>(selector: (state: LiveState) => Value): Value {
-  return useStore(useRuntime().live, selector);
+  const { live, services } = useRuntime();
+  const systemState = services.system.state;
+  const subscribeInForeground = useCallback(
+    (onChange: () => void) => {
+      const notifyInForeground = (): void => {
+        if (systemState.getState().isForeground) onChange();
+      };
+      const unsubscribeFromLive = live.subscribe(notifyInForeground);
+      const unsubscribeFromSystem = systemState.subscribe(notifyInForeground);
+      return () => {
+        unsubscribeFromLive();
+        unsubscribeFromSystem();
+      };
+    },
+    [live, systemState],
+  );
+  return useSyncExternalStore(subscribeInForeground, () => selector(live.getState()));
 }
 
 export function useSettings<Value>(selector: (settings: Settings) => Value): Value {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { subscribeToWorkoutFeedback } from '@/lib/activity/subscribeToWorkoutFeedback';
 import { EntitlementManager } from '@/lib/billing/EntitlementManager';
 import { DeviceManager } from '@/lib/bluetooth/DeviceManager';
 import { ExportQueue } from '@/lib/export/ExportQueue';
@@ -73,6 +74,7 @@ export function createRuntime(services: Services): Runtime {
       return launchState.setState({ status: 'failed', error });
     }
     subscribeToLifecycle(runtime);
+    subscribeToWorkoutFeedback(core, devices.connections);
     startLiveStatusUpdates(core);
     entitlementManager.startUpdates();
     exportQueue.startProcessing();

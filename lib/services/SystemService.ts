@@ -4,6 +4,7 @@ import type { ReadonlyStore } from './types';
 
 export interface SystemState {
   isForeground: boolean;
+  colorScheme: 'light' | 'dark';
   /** 1 at the default text size. */
   fontScale: number;
   isReducedMotionEnabled: boolean;

@@ -3,7 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { AccessibilityInfo, Appearance, AppState, Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { SystemService, SystemState } from './SystemService';
@@ -15,9 +15,14 @@ function logFailure(error: unknown): void {
   console.warn('System call failed', error);
 }
 
+function getColorScheme(): SystemState['colorScheme'] {
+  return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
 function createSystemStateStore(): ReadonlyStore<SystemState> {
   const store = createStore<SystemState>(() => ({
     isForeground: AppState.currentState !== 'background',
+    colorScheme: getColorScheme(),
     fontScale: Dimensions.get('window').fontScale,
     isReducedMotionEnabled: false,
     isScreenReaderEnabled: false,
@@ -26,6 +31,7 @@ function createSystemStateStore(): ReadonlyStore<SystemState> {
   const setScreenReader = (isScreenReaderEnabled: boolean): void => store.setState({ isScreenReaderEnabled });
   // iOS reports "inactive" under a permission prompt or Control Center, while the app is still on screen.
   AppState.addEventListener('change', (status) => store.setState({ isForeground: status !== 'background' }));
+  Appearance.addChangeListener(() => store.setState({ colorScheme: getColorScheme() }));
   Dimensions.addEventListener('change', ({ window }) => store.setState({ fontScale: window.fontScale }));
   AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
   AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader);
@@ -50,7 +56,9 @@ export function createSystemService(): SystemService {
       feedback.catch(logFailure);
     },
     setKeepAwake(isEnabled) {
-      (isEnabled ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG).catch(logFailure);
+      // Android ignores a tag that is already active, so a recreated activity's window would never get the flag.
+      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(logFailure);
+      if (isEnabled) activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(logFailure);
     },
     announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
   };

@@ -1,7 +1,7 @@
-import { useColorScheme } from 'react-native';
+import { useSystemState } from '@/lib/hooks/useRuntime';
 
 import { type Palette, PALETTES } from './palette';
 
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return PALETTES[useSystemState((state) => state.colorScheme)];
 }

@@ -26,10 +26,10 @@ test('shows the totals, and Save keeps the typed title and opens Workout Detail'
   // Finish may add the second that holds the last packet.
   for (const name of [
     'Distance 1.20 kilometres',
-    /^Time 6 minutes 4[01] seconds/,
+    /^Time 6 minutes 40 seconds/,
     /^Avg pace 5 minutes 3[34] seconds per kilometre/,
     'Avg heart rate 143 beats per minute',
-    /^Zone 3, 133–151 bpm, 6 minutes 4[01] seconds/,
+    /^Zone 3, 133–151 bpm, 6 minutes 40 seconds/,
     /^Lap 1, 1.00 kilometres, 5 minutes 3[34] seconds/,
   ]) {
     await expect(page.getByRole('group', { name })).toBeVisible();

@@ -48,10 +48,10 @@ test('asks before leaving when the title write fails', async ({ app, page }) => 
   await typeTitle(app, 'Tempo');
   await expect(page.getByText('Couldn’t save the title.')).toBeVisible();
   await app.pressButton('Back');
-  await pressDialogButton(app, 'Stay');
+  await pressDialogButton(app, 'Keep editing');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Tempo');
   await app.pressButton('Back');
-  await pressDialogButton(app, 'Leave');
+  await pressDialogButton(app, 'Discard');
   await expect(page.getByRole('button', { name: /^Evening run/ })).toBeVisible();
 });
 
