@@ -14,6 +14,7 @@ export interface Settings {
   maxHr: number;
   zoneBounds: number[];
   lapDistanceM: number;
+  pausesWithBelt: boolean;
   backgroundAnim: string | null;
   autoSync: { health: boolean; social: boolean };
   socialConnected: boolean;
@@ -25,6 +26,7 @@ export function createSettingsStore(keyValueStore: KeyValueStore, localeUnits: U
     maxHr: maxHrSchema.catch(DEFAULT_MAX_HR),
     zoneBounds: zoneBoundsSchema.catch(DEFAULT_ZONE_BOUNDS),
     lapDistanceM: lapDistanceSchema.catch(DEFAULT_LAP_DISTANCE_M),
+    pausesWithBelt: z.boolean().catch(false),
     backgroundAnim: z.string().nullable().catch(null),
     autoSync: z.object({ health: z.boolean(), social: z.boolean() }).catch({ health: false, social: false }),
     socialConnected: z.boolean().catch(false),

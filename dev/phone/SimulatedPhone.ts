@@ -37,9 +37,9 @@ export class SimulatedPhone {
     };
   }
 
-  /** A fresh install, not yet launched. */
-  static async createPhone(): Promise<SimulatedPhone> {
-    return new SimulatedPhone(await SqlJsDatabase.openDatabase());
+  /** A fresh install, or one with the given database file. The app is not yet launched. */
+  static async createPhone(databaseBytes?: Uint8Array): Promise<SimulatedPhone> {
+    return new SimulatedPhone(await SqlJsDatabase.openDatabase(databaseBytes));
   }
 
   isAppRunning(): boolean {

@@ -11,8 +11,8 @@ export class SqlJsDatabase implements Database {
 
   private constructor(readonly connection: Connection) {}
 
-  static async openDatabase(): Promise<SqlJsDatabase> {
-    return new SqlJsDatabase(new (await (sqlJsPromise ??= initSqlJs())).Database());
+  static async openDatabase(fileBytes?: Uint8Array): Promise<SqlJsDatabase> {
+    return new SqlJsDatabase(new (await (sqlJsPromise ??= initSqlJs())).Database(fileBytes));
   }
 
   async execAsync(sql: string): Promise<void> {

@@ -73,4 +73,7 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (workoutId, destination)
   ) WITHOUT ROWID;
   CREATE INDEX exportRecordsByStatus ON exportRecords (status);`,
+
+  `ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
+  CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);`,
 ];

@@ -21,6 +21,7 @@ const COLUMN_ENCODINGS: Record<keyof Workout, 'value' | 'json'> = {
   hrId: 'value',
   lapMarksSec: 'json',
   idleRanges: 'json',
+  correction: 'json',
   durationSec: 'value',
   distanceM: 'value',
   elevationGainM: 'value',

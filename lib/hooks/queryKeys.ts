@@ -6,6 +6,8 @@ export const queryKeys = {
   lastWorkout: ['workouts', 'last'],
   workout: (workoutId: string) => ['workouts', 'summary', workoutId],
   workoutData: (workoutId: string) => ['workouts', 'data', workoutId],
+  recordedSamples: (workoutId: string) => ['workouts', 'samples', workoutId],
+  backupReminder: ['workouts', 'backupReminder'],
   exports: ['exports'],
   exportRecords: (workoutId: string) => ['exports', workoutId],
   healthPermission: ['healthPermission'],

@@ -26,5 +26,6 @@ export function createWorkout(parameters: WorkoutParameters): Workout {
     state: 'recording',
     lapMarksSec: [],
     idleRanges: [],
+    correction: null,
   };
 }

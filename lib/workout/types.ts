@@ -56,6 +56,15 @@ export interface WorkoutTotals {
   zoneDurationsSec: number[];
 }
 
+/** The runner's changes to a completed workout. The samples stay as recorded. */
+export interface Correction {
+  /** The part that a trim keeps, or null for all. */
+  keptRange: TimeRange | null;
+  /** The distance of the kept part as the runner entered it, or null for the recorded one. */
+  distanceM: number | null;
+  recordedSport: Sport;
+}
+
 export interface Workout extends WorkoutTotals {
   id: string;
   title: string;
@@ -76,6 +85,7 @@ export interface Workout extends WorkoutTotals {
   lapMarksSec: number[];
   /** Idle pauses, ascending. Their samples stay stored and do not count. */
   idleRanges: TimeRange[];
+  correction: Correction | null;
 }
 
 /** All that a chart or an export needs. */
