@@ -74,6 +74,8 @@ export const MIGRATIONS: readonly string[] = [
   ) WITHOUT ROWID;
   CREATE INDEX exportRecordsByStatus ON exportRecords (status);`,
 
-  `ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
+  `ALTER TABLE exportRecords ADD COLUMN sentRevision TEXT;
+  UPDATE exportRecords SET sentRevision = 'original' WHERE attemptedAt IS NOT NULL;
+  ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
   CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);`,
 ];
