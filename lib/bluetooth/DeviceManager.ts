@@ -1,3 +1,4 @@
+import type { ConnectionLog } from '@/lib/connection-log/ConnectionLog';
 import type { Services } from '@/lib/services/Services';
 import type { PersistedStore } from '@/stores/createPersistedStore';
 import {
@@ -44,6 +45,7 @@ export class DeviceManager {
 
   constructor(
     private readonly services: Services,
+    private readonly connectionLog: Pick<ConnectionLog, 'wrapConnection'>,
     private readonly emitEvent: (event: DeviceEvent) => void,
   ) {
     this.remembered = createRememberedDeviceStore(services.keyValueStore);
@@ -156,9 +158,10 @@ export class DeviceManager {
     if (!this.links[kind]) return;
     this.confirmedSelections[kind] = device;
     this.rememberDevice(device, kind);
-    monitorHeartRate(connection, kind, this.emitEvent);
+    const loggedConnection = this.connectionLog.wrapConnection(connection, kind);
+    monitorHeartRate(loggedConnection, kind, this.emitEvent);
     if (kind === 'treadmill') {
-      monitorTreadmill(connection, this.services.clock, this.createCapabilityTracker(device.id), this.emitEvent);
+      monitorTreadmill(loggedConnection, this.services.clock, this.createCapabilityTracker(device.id), this.emitEvent);
     }
     this.setStatus(device, 'connected');
   }

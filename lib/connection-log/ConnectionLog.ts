@@ -3,7 +3,7 @@ import { FITNESS_MACHINE_FEATURE } from '@/lib/bluetooth/gatt';
 import type { DeviceEvent, DeviceKind } from '@/lib/bluetooth/types';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 
-import { MAX_LOG_DURATION_MS } from './formatTrace';
+import { MAX_TRACE_DURATION_MS } from './formatTrace';
 import type { LogEntry, LogEvent } from './types';
 
 /** 5.5 hours at one packet a second from each device. */
@@ -87,7 +87,7 @@ export class ConnectionLog {
   /** Oldest first, after the preamble. Empty unless a device was connected in that time. */
   getEntries(): LogEntry[] {
     const entries = [...this.entries.slice(this.writeIndex), ...this.entries.slice(0, this.writeIndex)];
-    const minMonotonicMs = (entries.at(-1)?.monotonicMs ?? 0) - MAX_LOG_DURATION_MS;
+    const minMonotonicMs = (entries.at(-1)?.monotonicMs ?? 0) - MAX_TRACE_DURATION_MS;
     const expiredCount = entries.findIndex(({ monotonicMs }) => monotonicMs >= minMonotonicMs);
     const preamble = new Map(this.preamble);
     for (const { event } of entries.splice(0, expiredCount)) updatePreamble(preamble, event);

@@ -3,7 +3,7 @@ import { DEVICE_KINDS, type DeviceKind } from '@/lib/bluetooth/types';
 
 import type { LogEntry } from './types';
 
-export const MAX_LOG_DURATION_MS = 7 * 24 * 3_600_000;
+export const MAX_TRACE_DURATION_MS = 7 * 24 * 3_600_000;
 /** Outside a workout a longer gap is shortened to this, by when every reading has expired. */
 const MAX_GAP_MS = 60_000;
 

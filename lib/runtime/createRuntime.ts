@@ -3,9 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import { subscribeToWorkoutFeedback } from '@/lib/activity/subscribeToWorkoutFeedback';
 import { EntitlementManager } from '@/lib/billing/EntitlementManager';
 import { DeviceManager } from '@/lib/bluetooth/DeviceManager';
+import { ConnectionLog } from '@/lib/connection-log/ConnectionLog';
+import { LoggingRecorder } from '@/lib/connection-log/LoggingRecorder';
 import { ExportQueue } from '@/lib/export/ExportQueue';
 import { startLiveStatusUpdates } from '@/lib/live-status/startLiveStatusUpdates';
-import { Recorder } from '@/lib/recorder/Recorder';
+import type { Recorder } from '@/lib/recorder/Recorder';
 import type { Services } from '@/lib/services/Services';
 import type { ReadonlyStore } from '@/lib/services/types';
 
@@ -19,6 +21,7 @@ export interface LaunchState {
 /** The whole app apart from its screens. It lives outside React, for as long as the process. */
 export interface Runtime extends RuntimeCore {
   devices: DeviceManager;
+  connectionLog: ConnectionLog;
   recorder: Recorder;
   entitlementManager: EntitlementManager;
   exportQueue: ExportQueue;
@@ -55,11 +58,13 @@ export function createRuntime(services: Services): Runtime {
   const launchState = createStore<LaunchState>(() => ({ status: 'loading' }));
   const entitlementManager = new EntitlementManager(core);
   const exportQueue = new ExportQueue(core);
-  const recorder = new Recorder(core, {
+  const connectionLog = new ConnectionLog(core);
+  const recorder = new LoggingRecorder(core, connectionLog, {
     onComplete: (transaction, workoutId) => exportQueue.enqueueAutoSync(transaction, workoutId),
     disconnectDevice: (kind) => devices.disconnectDevice(kind),
   });
-  const devices: DeviceManager = new DeviceManager(services, (event) => {
+  const devices: DeviceManager = new DeviceManager(services, connectionLog, (event) => {
+    connectionLog.handleDeviceEvent(event);
     recorder.handleDeviceEvent(event);
     // While timers are suspended, one device's packets drive the other's reconnection.
     devices.advanceClock();
@@ -81,6 +86,15 @@ export function createRuntime(services: Services): Runtime {
     launchState.setState({ status: 'ready' });
   }
 
-  const runtime: Runtime = { ...core, devices, recorder, entitlementManager, exportQueue, launchState, launchApp };
+  const runtime: Runtime = {
+    ...core,
+    devices,
+    connectionLog,
+    recorder,
+    entitlementManager,
+    exportQueue,
+    launchState,
+    launchApp,
+  };
   return runtime;
 }
