@@ -11,6 +11,7 @@ import { BillingPanel } from './BillingPanel';
 import type { PanelProps } from './controls';
 import { ConnectionPanel, ConsolePanel, TreadmillModelPanel } from './DevicePanels';
 import { ExportPanel } from './ExportPanel';
+import { HistoryPanel } from './HistoryPanel';
 import { LockScreenPanel } from './LockScreenPanel';
 import { PhonePanel } from './PhonePanel';
 import { TimePanel } from './TimePanel';
@@ -72,6 +73,7 @@ export function SimulatorPanel({ simulator, hasDisplays, action }: SimulatorPane
           </>
         )}
         {hasDisplays && <DisplayPanels simulator={simulator} />}
+        <HistoryPanel simulator={simulator} />
         <PhonePanel simulator={simulator} />
         <BillingPanel simulator={simulator} />
         <ExportPanel simulator={simulator} />

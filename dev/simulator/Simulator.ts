@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 import { insertCompletedWorkout } from '@/lib/db/workoutData';
+import { getWorkout } from '@/lib/db/workouts';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import { createRuntime } from '@/lib/runtime/createRuntime';
 
@@ -9,6 +10,7 @@ import { createFakeServices } from '../createFakeServices';
 import { FakeClock } from '../FakeClock';
 import { FakeFileSharer } from '../FakeFileSharer';
 import { generateWorkout, type GeneratorOptions } from '../generateWorkout';
+import { planTrainingYear } from '../planTrainingYear';
 import { downloadFile } from './browser';
 import { createBrowserStorage } from './createBrowserStorage';
 import { iterateSeconds } from './iterateSeconds';
@@ -70,6 +72,23 @@ export class Simulator {
     await this.runtime.database.runTransaction((transaction) => insertCompletedWorkout(transaction, workout, samples));
     await this.runtime.queryClient.invalidateQueries({ queryKey: queryKeys.workouts });
     return workout.id;
+  }
+
+  /** Stores a year of varied workouts that ends yesterday, and returns how many were not stored already. */
+  async fillHistory(onProgress?: (fraction: number) => void): Promise<number> {
+    const plan = planTrainingYear({ startedAt: this.clock.epochMs, utcOffsetSec: this.clock.utcOffsetSec });
+    let addedCount = 0;
+    for (const [index, options] of plan.entries()) {
+      onProgress?.(index / plan.length);
+      const { workout, samples } = generateWorkout(options);
+      if (await getWorkout(this.runtime.database, workout.id)) continue;
+      await this.runtime.database.runTransaction((transaction) =>
+        insertCompletedWorkout(transaction, workout, samples),
+      );
+      addedCount += 1;
+    }
+    await this.runtime.queryClient.invalidateQueries({ queryKey: queryKeys.workouts });
+    return addedCount;
   }
 
   /** The trace then plays as simulated time passes. */

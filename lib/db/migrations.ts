@@ -77,5 +77,19 @@ export const MIGRATIONS: readonly string[] = [
   `ALTER TABLE exportRecords ADD COLUMN sentRevision TEXT;
   UPDATE exportRecords SET sentRevision = 'original' WHERE attemptedAt IS NOT NULL;
   ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
-  CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);`,
+  CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);
+
+  CREATE TABLE bestEfforts (
+    workoutKey INTEGER NOT NULL REFERENCES workouts ON DELETE CASCADE,
+    distanceM INTEGER NOT NULL,
+    durationSec INTEGER NOT NULL,
+    startedAt INTEGER NOT NULL,
+    PRIMARY KEY (workoutKey, distanceM)
+  ) WITHOUT ROWID;
+  CREATE INDEX bestEffortsByDuration ON bestEfforts (distanceM, durationSec, startedAt);
+
+  CREATE TABLE bestEffortBackfill (
+    workoutId TEXT PRIMARY KEY REFERENCES workouts (id) ON DELETE CASCADE
+  ) WITHOUT ROWID;
+  INSERT INTO bestEffortBackfill SELECT id FROM workouts WHERE state = 'completed';`,
 ];

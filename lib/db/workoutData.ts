@@ -1,6 +1,7 @@
 import { deriveWorkoutData } from '@/lib/workout/deriveWorkoutData';
 import type { Sample, Workout, WorkoutData } from '@/lib/workout/types';
 
+import { replaceBestEfforts } from './bestEfforts';
 import type { Database } from './Database';
 import { replaceLaps } from './laps';
 import { getSamples, insertSamples } from './samples';
@@ -15,9 +16,11 @@ export async function getWorkoutData(database: Database, workoutId: string): Pro
 }
 
 /** Stores what lists and summaries read instead of samples. */
-export async function saveDerivedData(transaction: Database, { workout, laps }: WorkoutData): Promise<void> {
+export async function saveDerivedData(transaction: Database, data: WorkoutData): Promise<void> {
+  const { workout, laps } = data;
   await saveWorkout(transaction, workout);
   await replaceLaps(transaction, workout.id, laps);
+  await replaceBestEfforts(transaction, data);
 }
 
 export async function insertCompletedWorkout(

@@ -3,6 +3,8 @@ export const queryKeys = {
   workouts: ['workouts'],
   history: ['workouts', 'history'],
   monthTotals: (monthKey: string) => ['workouts', 'monthTotals', monthKey],
+  bestEfforts: ['workouts', 'bestEfforts'],
+  newBestEfforts: (workoutId: string) => ['workouts', 'bestEfforts', workoutId],
   lastWorkout: ['workouts', 'last'],
   workout: (workoutId: string) => ['workouts', 'summary', workoutId],
   workoutData: (workoutId: string) => ['workouts', 'data', workoutId],

@@ -7,6 +7,7 @@ import { ConnectionLog } from '@/lib/connection-log/ConnectionLog';
 import { LoggingRecorder } from '@/lib/connection-log/LoggingRecorder';
 import { ExportQueue } from '@/lib/export/ExportQueue';
 import { startLiveStatusUpdates } from '@/lib/live-status/startLiveStatusUpdates';
+import { backfillBestEfforts } from '@/lib/progress/backfillBestEfforts';
 import type { Recorder } from '@/lib/recorder/Recorder';
 import type { Services } from '@/lib/services/Services';
 import type { ReadonlyStore } from '@/lib/services/types';
@@ -84,6 +85,8 @@ export function createRuntime(services: Services): Runtime {
     entitlementManager.startUpdates();
     exportQueue.startProcessing();
     launchState.setState({ status: 'ready' });
+    // Trends marks best efforts as incomplete until a later launch finishes a failed backfill.
+    backfillBestEfforts(core).catch(() => undefined);
   }
 
   const runtime: Runtime = {
