@@ -24,6 +24,10 @@ const SECTIONS = [
     body: 'Stillmile sends a workout elsewhere only when you export it or turn on automatic sync. FIT files include your heart rate and no position. The app or service that you send a workout to handles it under its own privacy policy.',
   },
   {
+    heading: 'Backups',
+    body: 'Stillmile makes a backup file only when you tap Back up, and you choose where it goes. It holds your workouts, with their heart rate and the identifiers of the devices that recorded them, your workout screens and your settings. It holds nothing about your subscription, connected services or automatic sync. The file isn’t encrypted, so anyone who has it can read it.',
+  },
+  {
     heading: 'Lock screen and TV',
     body: 'During a workout, your live numbers can appear on the lock screen and on a connected display, where people nearby can see them.',
   },
@@ -33,7 +37,7 @@ const SECTIONS = [
   },
   {
     heading: 'Deleting your data',
-    body: 'A workout stays until you delete it in History. Deleting the app removes its data from your phone. Copies that you exported stay where you sent them until you delete them there.',
+    body: 'A workout stays until you delete it in History. Deleting the app removes its data from your phone. Backups and copies that you exported stay where you sent them until you delete them there.',
   },
 ];
 

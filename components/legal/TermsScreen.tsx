@@ -28,11 +28,11 @@ const SECTIONS = [
   },
   {
     heading: 'If Pro ends',
-    body: 'Your history and single-workout exports stay available. Your custom screens, zones, lap distance and background are kept, and come back when you subscribe again.',
+    body: 'Your history, backups and single-workout exports stay available. Your custom screens, zones, lap distance and background are kept, and come back when you subscribe again.',
   },
   {
     heading: 'Your workouts',
-    body: 'Your workouts belong to you. Stillmile has no copy of them outside your phone and can’t recover them, so export any that you want to keep.',
+    body: 'Your workouts belong to you. Stillmile has no copy of them outside your phone and can’t recover them, so back them up in Settings and keep the file somewhere safe.',
   },
   {
     heading: 'The store’s terms',

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { BackgroundRow } from '@/components/backgrounds/BackgroundRow';
+import { BackupSection } from '@/components/backup/BackupSection';
 import { ProRow } from '@/components/billing/ProGate';
 import { SubscriptionSection } from '@/components/billing/SubscriptionSection';
 import { SyncSettings } from '@/components/export/SyncSettings';
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
         <BackgroundRow />
       </ListSection>
       <SyncSettings />
+      <BackupSection />
       <SubscriptionSection />
       <ListSection title="About">
         <ListRow
@@ -31,7 +33,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow label="Not a medical device" description="Heart rate, zones and calories are for fitness only." />
         <ListRow
           label="Your history stays on this phone"
-          description="There’s no account. Export your workouts before you delete the app."
+          description="There’s no account. Back up before you change phones or delete the app."
         />
         <ListRow label="Terms of use" onPress={() => router.navigate('/terms')} />
         <ListRow label="Privacy policy" onPress={() => router.navigate('/privacy')} />

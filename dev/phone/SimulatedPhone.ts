@@ -4,6 +4,7 @@ import { createRuntime, type Runtime } from '@/lib/runtime/createRuntime';
 import type { Services } from '@/lib/services/Services';
 import type { KeyValueStore } from '@/lib/services/types';
 
+import { createFakeFilePicker } from '../createFakeFilePicker';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { FakeClock } from '../FakeClock';
 import { FakeFileSharer } from '../FakeFileSharer';
@@ -19,6 +20,8 @@ export class SimulatedPhone {
   readonly sharedFiles: File[] = [];
   readonly services: Services & FakeServices & { files: FakeFileSharer };
   areTimersSuspended = false;
+  /** What the runner chooses in the file picker; null dismisses it. */
+  fileToPick: Blob | null = null;
   /** The latest process's runtime. */
   runtime!: Runtime;
   private process: AppProcess = { isAlive: false };
@@ -31,6 +34,7 @@ export class SimulatedPhone {
     this.services = {
       ...createFakeServices(this.clock, keyValueStore),
       clock: this.clock,
+      filePicker: createFakeFilePicker(async () => this.fileToPick),
       files: new FakeFileSharer((file) => this.sharedFiles.push(file)),
       keyValueStore,
       openDatabase: async () => bindToProcess(database, this.process),

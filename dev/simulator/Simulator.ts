@@ -6,12 +6,13 @@ import { getWorkout } from '@/lib/db/workouts';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import { createRuntime } from '@/lib/runtime/createRuntime';
 
+import { createFakeFilePicker } from '../createFakeFilePicker';
 import { createFakeServices } from '../createFakeServices';
 import { FakeClock } from '../FakeClock';
 import { FakeFileSharer } from '../FakeFileSharer';
 import { generateWorkout, type GeneratorOptions } from '../generateWorkout';
 import { planTrainingYear } from '../planTrainingYear';
-import { downloadFile } from './browser';
+import { chooseFile, downloadFile } from './browser';
 import { createBrowserStorage } from './createBrowserStorage';
 import { iterateSeconds } from './iterateSeconds';
 import { advanceCounters, MONITOR, SimulatedDevices, TREADMILL } from './SimulatedDevices';
@@ -30,6 +31,7 @@ export class Simulator {
     ...createFakeServices(this.clock, AsyncStorage),
     ...createBrowserStorage(() => this.store.getState().isDiskFull),
     clock: this.clock,
+    filePicker: createFakeFilePicker(chooseFile),
     files: new FakeFileSharer(downloadFile),
   };
   readonly runtime = createRuntime(this.services);

@@ -35,6 +35,15 @@ export function downloadFile(file: File): void {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
 }
 
+/** Resolves null if the dialog is dismissed. */
+export function chooseFile(): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.onchange = input.oncancel = () => resolve(input.files?.item(0) ?? null);
+    input.click();
+  });
+}
+
 /** The browser gives the database file to one tab. In any other this resolves false, and reloads once it is free. */
 export function acquireTabLock(): Promise<boolean> {
   return new Promise((resolve) => {

@@ -56,11 +56,15 @@ export async function insertSamples(database: Database, workoutId: string, sampl
   );
 }
 
-export async function getSamples(database: Database, workoutId: string): Promise<Sample[]> {
+export async function getSampleRows(database: Database, workoutId: string): Promise<SampleRow[]> {
   const [{ sampleRows }] = await database.getAllAsync<{ sampleRows: string }>(
     `SELECT json_group_array(json_array(t, speedMmps, inclinePermille, distanceCm, kcal, hr, gap)) AS sampleRows
      FROM (SELECT * FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL} ORDER BY t)`,
     [workoutId],
   );
-  return (JSON.parse(sampleRows) as SampleRow[]).map(decodeSampleRow);
+  return JSON.parse(sampleRows);
+}
+
+export async function getSamples(database: Database, workoutId: string): Promise<Sample[]> {
+  return (await getSampleRows(database, workoutId)).map(decodeSampleRow);
 }

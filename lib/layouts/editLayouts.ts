@@ -1,7 +1,13 @@
 import { METRIC_IDS, type MetricId } from '@/lib/metrics/metrics';
 import type { LayoutState } from '@/stores/layoutStore';
 
-import { MAX_CUSTOM_LAYOUT_COUNT, type ScreenLayout, screenLayoutSchema, type Tile } from './screenLayout';
+import {
+  MAX_CUSTOM_LAYOUT_COUNT,
+  MAX_NAME_LENGTH,
+  type ScreenLayout,
+  screenLayoutSchema,
+  type Tile,
+} from './screenLayout';
 import { STANDARD_LAYOUTS, STANDARD_TV_LAYOUT } from './standardLayouts';
 
 type LayoutErrors = Partial<Record<keyof ScreenLayout, string>>;
@@ -20,17 +26,33 @@ export function createDraftTvLayout({ customTvLayout }: LayoutState, id: string)
   return customTvLayout ?? { ...STANDARD_TV_LAYOUT, id, name: 'Custom' };
 }
 
+export function findNameConflict({ customLayouts }: LayoutState, layout: ScreenLayout): ScreenLayout | undefined {
+  return [...customLayouts, ...STANDARD_LAYOUTS].find(
+    ({ id, name }) => id !== layout.id && name.toLowerCase() === layout.name.toLowerCase(),
+  );
+}
+
+/** Numbers the name of `layout` if another layout has it. */
+export function deduplicateLayoutName(state: LayoutState, layout: ScreenLayout): ScreenLayout {
+  let candidate = layout;
+  for (let ordinal = 2; findNameConflict(state, candidate); ordinal += 1) {
+    const suffix = ` ${ordinal}`;
+    // The cut may fall inside a surrogate pair.
+    const prefix = layout.name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/ ?[\ud800-\udbff]?$/, '');
+    candidate = { ...layout, name: prefix + suffix };
+  }
+  return candidate;
+}
+
 /** `layout` is the normalized draft, or null when `errors` has a message for any field. */
 export function validateLayout(
   draft: ScreenLayout,
-  { customLayouts }: LayoutState,
+  state: LayoutState,
 ): { layout: ScreenLayout | null; errors: LayoutErrors } {
   const { data: layout, error } = screenLayoutSchema.safeParse(draft);
   if (error)
     return { layout: null, errors: Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message])) };
-  const duplicate = [...customLayouts, ...STANDARD_LAYOUTS].find(
-    ({ id, name }) => id !== layout.id && name.toLowerCase() === layout.name.toLowerCase(),
-  );
+  const duplicate = findNameConflict(state, layout);
   if (duplicate && !layout.forTv)
     return { layout: null, errors: { name: `You already have a screen called ${duplicate.name}` } };
   return { layout, errors: {} };

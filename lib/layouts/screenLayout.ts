@@ -4,7 +4,7 @@ import { METRIC_IDS } from '@/lib/metrics/metrics';
 
 export const MAX_CUSTOM_LAYOUT_COUNT = 5;
 export const TILE_COUNT_LIMITS = { min: 2, max: 8 };
-const MAX_NAME_LENGTH = 24;
+export const MAX_NAME_LENGTH = 24;
 
 const tileSchema = z.object({ metric: z.enum(METRIC_IDS), size: z.enum(['s', 'm', 'l']) });
 

@@ -1,3 +1,4 @@
+import type { FilePicker } from '@/lib/backup/FilePicker';
 import type { BillingService } from '@/lib/billing/BillingService';
 import type { BleTransport } from '@/lib/bluetooth/BleTransport';
 import type { Database } from '@/lib/db/Database';
@@ -16,6 +17,7 @@ export interface Services {
   bluetooth: BleTransport;
   clock: Clock;
   externalDisplay: ExternalDisplay;
+  filePicker: FilePicker;
   files: FileSharer;
   health: HealthExporter;
   keyValueStore: KeyValueStore;

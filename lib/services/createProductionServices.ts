@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import * as BlePlx from 'react-native-ble-plx';
 
+import { createFilePicker } from '@/lib/backup/createFilePicker';
 import { createStoreBillingService } from '@/lib/billing/createStoreBillingService';
 import { createBlePlxTransport } from '@/lib/bluetooth/createBlePlxTransport';
 import { createFileSharer } from '@/lib/export/files/createFileSharer';
@@ -28,6 +30,7 @@ export function createProductionServices(): Services {
     bluetooth: createBlePlxTransport(BlePlx, { AppState, PermissionsAndroid, Platform }),
     clock: createNativeClock(liveStatusModule),
     externalDisplay: createExternalDisplay(externalDisplayModule),
+    filePicker: createFilePicker(DocumentPicker, FileSystem),
     files: createFileSharer(FileSystem, Sharing),
     health: createHealthExporter(),
     keyValueStore: AsyncStorage,

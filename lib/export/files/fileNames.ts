@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import type { Clock } from '@/lib/services/Clock';
 import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
 
 /** File systems allow 255 bytes, and Windows 260 characters for the whole path. */
@@ -24,6 +25,11 @@ export function createBaseName(workout: LocalStart & { title: string }): string 
     .replace(/\.+/g, '.')
     .trim();
   return `${date} ${truncateToBytes(title, MAX_TITLE_BYTE_COUNT).replace(/[. ]+$/, '') || 'Workout'}`;
+}
+
+/** `title` after today's date. */
+export function createDatedName(clock: Clock, title: string): string {
+  return createBaseName({ startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec(), title });
 }
 
 /** Returns a function that numbers repeated names. Most file systems ignore letter case, so it does too. */

@@ -45,7 +45,9 @@ test('archives each completed workout under a distinct name, with the bytes that
   const entries = unzipSync(await readSharedFile(0));
   expect(Object.keys(entries)).toEqual(['2027-01-02 Run 🏃.fit', '2027-01-02 RUN 🏃 (2).fit', '2027-01-02 Hills.fit']);
   expect(entries['2027-01-02 Hills.fit']).toEqual(await readSharedFile(1));
-  expect(onProgress.mock.calls.flat()).toEqual([1, 2, 3].map((completedCount) => ({ completedCount, totalCount: 3 })));
+  expect(onProgress.mock.calls.flat()).toEqual(
+    [0, 1, 2, 3].map((completedCount) => ({ completedCount, totalCount: 3 })),
+  );
 });
 
 test('lets a write through between workouts, and skips a workout deleted meanwhile', async () => {
@@ -54,7 +56,7 @@ test('lets a write through between workouts, and skips a workout deleted meanwhi
 });
 
 test('shares nothing once aborted', async () => {
-  await expect(shareArchive(() => controller.abort())).rejects.toThrow('aborted at workout 2 of 3');
+  await expect(shareArchive(() => controller.abort())).rejects.toThrow('aborted after item 1 of 3');
   expect(phone.sharedFiles).toEqual([]);
 });
 
