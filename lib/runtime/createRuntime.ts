@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { subscribeToWorkoutFeedback } from '@/lib/activity/subscribeToWorkoutFeedback';
 import { EntitlementManager } from '@/lib/billing/EntitlementManager';
 import { DeviceManager } from '@/lib/bluetooth/DeviceManager';
+import { subscribeToTreadmillSports } from '@/lib/corrections/treadmillSports';
 import { ConnectionLog } from '@/lib/connection-log/ConnectionLog';
 import { LoggingRecorder } from '@/lib/connection-log/LoggingRecorder';
 import { ExportQueue } from '@/lib/export/ExportQueue';
@@ -81,6 +82,7 @@ export function createRuntime(services: Services): Runtime {
     }
     subscribeToLifecycle(runtime);
     subscribeToWorkoutFeedback(core, devices.connections);
+    subscribeToTreadmillSports(core);
     startLiveStatusUpdates(core);
     entitlementManager.startUpdates();
     exportQueue.startProcessing();

@@ -1,5 +1,6 @@
 import { resolveSettings } from '@/lib/billing/resolveSettings';
 import { countRemainingStarts, getCurrentWeekKey } from '@/lib/billing/startLimit';
+import { getTreadmillSport } from '@/lib/corrections/treadmillSports';
 import { selectTier } from '@/stores/entitlementStore';
 
 import type { Runtime } from './createRuntime';
@@ -20,8 +21,9 @@ export function startWorkout(runtime: Runtime): StartBlocker | 'started' {
   const tier = selectTier(runtime.entitlement.getState());
   const { maxHr, zoneBounds, lapDistanceM } = resolveSettings(runtime.settings.getState(), tier);
   const weekKey = getCurrentWeekKey(runtime.services.clock);
+  const { treadmill } = runtime.devices.connections.getState();
   runtime.recorder.startWorkout({
-    sport: 'run',
+    sport: getTreadmillSport(runtime, treadmill?.status === 'connected' ? treadmill.deviceId : null),
     createdByTier: tier,
     lapDistanceM,
     zones: { maxHr, bounds: zoneBounds },
