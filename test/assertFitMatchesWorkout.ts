@@ -22,9 +22,12 @@ export async function assertFitMatchesWorkout(bytes: Uint8Array, data: WorkoutDa
   const getOffsetSec = (timestamp: unknown): number =>
     Number(new Date(timestamp as Date)) / 1000 - Math.floor(workout.startedAt / 1000);
   const hasDistance = points.some(({ speedMps, distanceM }) => speedMps !== null || distanceM > 0);
+  const startSec = workout.correction?.keptRange?.startSec ?? 0;
+  assertClose('session start_time', getOffsetSec(session.start_time), startSec);
+  assertClose('first timer event', getOffsetSec(events[0].timestamp), startSec);
   const totals = [
     ['total_timer_time', workout.durationSec, 0],
-    ['total_elapsed_time', points.at(-1)?.t ?? 0, 0],
+    ['total_elapsed_time', (points.at(-1)?.t ?? 0) - startSec, 0],
     ['total_distance', hasDistance ? workout.distanceM : null, 0.01],
     ['total_calories', workout.kcal, 0],
     ['total_ascent', workout.hasIncline ? workout.elevationGainM : null, 1],

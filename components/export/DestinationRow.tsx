@@ -15,10 +15,11 @@ import type { ExportDescription } from './describeExport';
 /** With less room beside the button, the button wraps under the text. */
 const MIN_TEXT_WIDTH_DP = 112;
 
-const STATE_ICONS: Partial<Record<ExportDescription['state'], { as: LucideIcon; color: ColorToken }>> = {
+const STATE_ICONS: Partial<Record<ExportDescription['state'] | 'outdated', { as: LucideIcon; color: ColorToken }>> = {
   held: { as: Clock, color: 'mutedForeground' },
   waiting: { as: Clock, color: 'mutedForeground' },
   sent: { as: CircleCheck, color: 'success' },
+  outdated: { as: CircleAlert, color: 'mutedForeground' },
   failed: { as: CircleAlert, color: 'destructiveText' },
 };
 
@@ -34,8 +35,8 @@ interface DestinationRowProps {
 export function DestinationRow({ name, description, link, children }: DestinationRowProps): ReactElement {
   const { system } = useRuntime().services;
   const fontScale = useSystemState((systemState) => systemState.fontScale);
-  const { state, text, hint } = description;
-  const icon = STATE_ICONS[state];
+  const { state, text, hint, isOutdated } = description;
+  const icon = STATE_ICONS[isOutdated ? 'outdated' : state];
   const previousText = useRef(text);
   useEffect(() => {
     if (text !== previousText.current) system.announceMessage(`${name}: ${text}`);

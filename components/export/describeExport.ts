@@ -1,25 +1,33 @@
 import type { ExportDestination, ExportFailure } from '@/lib/export/types';
+import { ORIGINAL_REVISION, UNKNOWN_REVISION } from '@/lib/export/workoutRevision';
 import type { QueuedExport } from '@/lib/hooks/useExports';
 
 export interface ExportDescription {
   state: 'unsent' | 'held' | 'waiting' | 'sending' | 'sent' | 'failed';
   text: string;
-  /** The runner's next step after a failure. */
+  /** The sent copy differs from the workout, or may do so. */
+  isOutdated?: boolean;
+  /** The runner's next step. */
   hint?: string;
 }
 
-const DESTINATION_TEXTS: Record<ExportDestination, Record<'unsent' | 'sending' | 'sent' | 'failureHint', string>> = {
+const DESTINATION_TEXTS: Record<
+  ExportDestination,
+  Record<'unsent' | 'sending' | 'sent' | 'failureHint' | 'outdatedHint', string>
+> = {
   health: {
     unsent: 'Not saved',
     sending: 'Saving…',
     sent: 'Saved',
     failureHint: 'Try again. The workout won’t be saved twice.',
+    outdatedHint: 'Save again to replace that copy.',
   },
   social: {
     unsent: 'Not uploaded',
     sending: 'Uploading…',
     sent: 'Uploaded',
     failureHint: 'Check your connection and try again.',
+    outdatedHint: 'Delete it there, then upload again.',
   },
   fit: {
     unsent: 'For other training apps',
@@ -27,6 +35,7 @@ const DESTINATION_TEXTS: Record<ExportDestination, Record<'unsent' | 'sending' |
     // The share sheet does not report whether the runner cancelled it.
     sent: 'Opened for sharing',
     failureHint: 'Free some storage and try again.',
+    outdatedHint: 'Share again for an up-to-date file.',
   },
 };
 
@@ -52,5 +61,14 @@ export function describeExport(
   if (isPending) return { state: 'waiting', text: 'Waiting to be sent' };
   if (record?.error)
     return { state: 'failed', text: record.error, hint: FAILURE_HINTS[record.error] ?? texts.failureHint };
-  return record ? { state: 'sent', text: texts.sent } : { state: 'unsent', text: texts.unsent };
+  if (!record) return { state: 'unsent', text: texts.unsent };
+  if (record.sentRevision === record.currentRevision) return { state: 'sent', text: texts.sent };
+  const qualifier = record.sentRevision === UNKNOWN_REVISION ? ', possibly' : '';
+  const change = record.currentRevision === ORIGINAL_REVISION ? 'you restored the original' : 'your correction';
+  return {
+    state: 'sent',
+    isOutdated: true,
+    text: `${texts.sent}${qualifier} before ${change}`,
+    hint: texts.outdatedHint,
+  };
 }

@@ -20,6 +20,7 @@ import { startTimer } from './clockTimers';
 import { isAutoSyncEnabled, isDestinationConnected, isDestinationReachable } from './destinations';
 import { shareFitFile } from './files/fitFile';
 import { type ExportKey, type ExportRecord, SYNC_DESTINATIONS, type SyncDestination } from './types';
+import { getWorkoutRevision } from './workoutRevision';
 
 const DATABASE_RETRY_DELAY_MS = 30_000;
 
@@ -89,7 +90,7 @@ export class ExportQueue {
       const data = await getWorkoutData(database, workoutId);
       if (!data) return;
       const result = await shareFitFile(services.files, data).then(
-        () => ({ status: 'sent', error: null }) as const,
+        () => ({ status: 'sent', error: null, sentRevision: getWorkoutRevision(data.workout) }) as const,
         () => ({ status: 'failed', error: 'Export failed' }) as const,
       );
       const update = { ...result, isAutoSync: false, attemptedAt: services.clock.getEpochMs() };
@@ -134,6 +135,7 @@ export class ExportQueue {
         ...request,
         idempotencyKey,
         remoteId: null,
+        sentRevision: null,
         automaticAttemptCount: 0,
       });
     });

@@ -14,6 +14,7 @@ import { isDestinationReachable } from './destinations';
 import { createFitFile } from './files/fitFile';
 import type { SocialUploader } from './SocialUploader';
 import { ExportError, type ExportFailure, type ExportRecord, MAX_AUTOMATIC_ATTEMPT_COUNT } from './types';
+import { getWorkoutRevision, UNKNOWN_REVISION } from './workoutRevision';
 
 export const EXPORT_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 3000;
@@ -28,10 +29,14 @@ function createFailureUpdate(error: ExportFailure): ExportUpdate {
 }
 
 /** Call it directly before sending: deleting a workout or cancelling its export deletes the record. */
-async function loadWorkoutData({ database }: RuntimeCore, record: ExportRecord): Promise<WorkoutData> {
-  const data = await getWorkoutData(database, record.workoutId);
+async function assertNotCancelled({ database }: RuntimeCore, record: ExportRecord): Promise<void> {
   const storedRecord = await getExportRecord(database, record);
-  if (!data || storedRecord?.idempotencyKey !== record.idempotencyKey) throw new ExportCancelledError();
+  if (storedRecord?.idempotencyKey !== record.idempotencyKey) throw new ExportCancelledError();
+}
+
+async function loadWorkoutData({ database }: RuntimeCore, { workoutId }: ExportRecord): Promise<WorkoutData> {
+  const data = await getWorkoutData(database, workoutId);
+  if (!data) throw new ExportCancelledError();
   return data;
 }
 
@@ -48,7 +53,7 @@ async function sendToHealth(
   record: ExportRecord,
   version: number,
   canPrompt: boolean,
-): Promise<void> {
+): Promise<ExportUpdate> {
   const { health, clock } = core.services;
   let permission = await applyTimeout(clock, EXPORT_TIMEOUT_MS, health.getPermissionStatus());
   if (permission === 'unavailable') throw new ExportError('Not available');
@@ -57,30 +62,39 @@ async function sendToHealth(
   if (permission !== 'granted') throw new ExportError('Permission denied');
   const recordedSec = await getRecordedSec(core.database, record.workoutId);
   const data = await loadWorkoutData(core, record);
+  await assertNotCancelled(core, record);
   await applyTimeout(clock, EXPORT_TIMEOUT_MS, health.saveWorkout({ ...data, recordedSec }, version));
+  return { ...SENT_UPDATE, sentRevision: getWorkoutRevision(data.workout) };
 }
 
 /** Also stores a remote id that arrives after the timeout. */
 async function uploadWorkout(core: RuntimeCore, social: SocialUploader, record: ExportRecord): Promise<string> {
-  const { name, bytes } = createFitFile(await loadWorkoutData(core, record));
+  const data = await loadWorkoutData(core, record);
+  const revision = getWorkoutRevision(data.workout);
+  const sentRevision = (record.sentRevision ?? revision) === revision ? revision : UNKNOWN_REVISION;
+  // Stored first, because the service may keep a file whose response never arrives.
+  await updateExportRecord(core.database, record, { sentRevision });
+  await assertNotCancelled(core, record);
+  const { name, bytes } = createFitFile(data);
   const remoteId = await social.upload({ name, bytes, idempotencyKey: record.idempotencyKey });
-  await saveDelivery(core, record, { remoteId });
+  await saveDelivery(core, record, { remoteId, sentRevision });
   return remoteId;
 }
 
-async function sendToSocial(core: RuntimeCore, record: ExportRecord): Promise<void> {
+async function sendToSocial(core: RuntimeCore, record: ExportRecord): Promise<ExportUpdate> {
   const { social, clock, system } = core.services;
   if (!social) throw new ExportError('Not available');
   const remoteId =
     record.remoteId ?? (await applyTimeout(clock, EXPORT_TIMEOUT_MS, uploadWorkout(core, social, record)));
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT && isDestinationReachable(core, 'social'); pollCount += 1) {
     const status = await applyTimeout(clock, EXPORT_TIMEOUT_MS, social.status(remoteId));
-    if (status === 'ready') return;
+    if (status === 'ready') return SENT_UPDATE;
     if (status === 'refused') {
       // The service has discarded the file, so the next attempt is a new upload.
       await updateExportRecord(core.database, record, {
         ...createFailureUpdate('Upload refused'),
         remoteId: null,
+        sentRevision: null,
         idempotencyKey: system.createUuid(),
       });
       throw new ExportError('Upload refused');
@@ -106,9 +120,10 @@ export async function attemptExport(core: RuntimeCore, pendingRecord: ExportReco
   };
   await updateRecord(attempt);
   const record = { ...pendingRecord, ...attempt };
+  let delivery: ExportUpdate;
   try {
     // As the health version, a time keeps rising after a reinstall, where a counter would start again.
-    await (destination === 'health'
+    delivery = await (destination === 'health'
       ? sendToHealth(core, record, record.attemptedAt, canPrompt)
       : sendToSocial(core, record));
   } catch (error) {
@@ -119,5 +134,5 @@ export async function attemptExport(core: RuntimeCore, pendingRecord: ExportReco
     console.warn(`Failed to export workoutId ${record.workoutId} to destination ${destination}`, error);
     return updateRecord(createFailureUpdate('Export failed'));
   }
-  await saveDelivery(core, record, SENT_UPDATE);
+  await saveDelivery(core, record, delivery);
 }

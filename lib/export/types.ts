@@ -34,6 +34,8 @@ export interface ExportRecord {
   /** The same on every retry, and new when the workout is sent again. */
   idempotencyKey: string;
   remoteId: string | null;
+  /** The `getWorkoutRevision` of the destination's copy, or null if nothing was sent with this `idempotencyKey`. */
+  sentRevision: string | null;
   error: ExportFailure | null;
   /** Epoch milliseconds. It rises with every attempt, even after the phone's clock is set back. */
   attemptedAt: number | null;

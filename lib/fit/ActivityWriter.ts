@@ -34,16 +34,17 @@ export class ActivityWriter {
     private readonly startTime: number,
   ) {}
 
-  writeIdentity(): void {
-    const { writer, startTime } = this;
+  writeIdentity({ startSec }: Summary): void {
+    const { writer } = this;
+    const timestamp = this.startTime + startSec;
     const identity = {
       manufacturer: DEVELOPMENT_MANUFACTURER,
       product: 1,
       productName: PRODUCT_NAME,
       serialNumber: computeSerialNumber(this.data.workout.id),
     };
-    writer.writeMessage(FILE_ID, { ...identity, type: ACTIVITY_FILE_TYPE, timeCreated: startTime });
-    writer.writeMessage(DEVICE_INFO, { ...identity, timestamp: startTime, deviceIndex: CREATOR_DEVICE_INDEX });
+    writer.writeMessage(FILE_ID, { ...identity, type: ACTIVITY_FILE_TYPE, timeCreated: timestamp });
+    writer.writeMessage(DEVICE_INFO, { ...identity, timestamp, deviceIndex: CREATOR_DEVICE_INDEX });
   }
 
   writeTimerEvent(eventType: 'start' | 'stopAll', t: number): void {

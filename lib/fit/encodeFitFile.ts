@@ -27,7 +27,9 @@ export function encodeFitFile(data: WorkoutData): Uint8Array<ArrayBuffer> {
   const { session, laps } = computeSummaries(data);
   const timerRanges = findTimerRanges(points);
   // Importers need a timer start at the session's start, even if a pause followed within the first second.
-  if (timerRanges[0]?.startSec !== 0) timerRanges.unshift({ startSec: 0, endSec: 0 });
+  if (timerRanges[0]?.startSec !== session.startSec) {
+    timerRanges.unshift({ startSec: session.startSec, endSec: session.startSec });
+  }
   // They also need a record and a lap, which a workout shorter than a second lacks.
   const isEmpty = points.length === 0;
   if (isEmpty) laps.push({ ...session, trigger: 'finish' });
@@ -37,7 +39,7 @@ export function encodeFitFile(data: WorkoutData): Uint8Array<ArrayBuffer> {
   const records = new RecordWriter(writer, isEmpty ? [EMPTY_POINT] : points, startTime, workout.hasIncline);
   const lastLapIndex = laps.length - 1;
   let [pointIndex, lapIndex, lapEndIndex] = [0, 0, laps[0].timerSec];
-  activity.writeIdentity();
+  activity.writeIdentity(session);
   for (const { startSec, endSec } of timerRanges) {
     const rangeEndIndex = isEmpty ? 1 : pointIndex + endSec - startSec;
     activity.writeTimerEvent('start', startSec);

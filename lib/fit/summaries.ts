@@ -19,6 +19,7 @@ export interface LapSummary extends Summary {
 /** Laps take differences of rounded running totals, so that they sum to the session exactly. */
 export function computeSummaries({ workout, laps, points }: WorkoutData): { session: Summary; laps: LapSummary[] } {
   const hasDistance = workout.distanceM > 0 || points.some(({ speedMps }) => speedMps !== null);
+  const startSec = workout.correction?.keptRange?.startSec ?? 0;
   const lapSummaries: LapSummary[] = [];
   let [index, pointDistanceM, lapEndDistanceM, ascentM, kcal, sessionMaxSpeedMps] = [0, 0, 0, 0, 0, -1];
   for (const lap of laps) {
@@ -36,7 +37,7 @@ export function computeSummaries({ workout, laps, points }: WorkoutData): { sess
     lapEndDistanceM = index < points.length ? lapEndDistanceM + lap.distanceM : workout.distanceM;
     sessionMaxSpeedMps = Math.max(sessionMaxSpeedMps, maxSpeedMps);
     lapSummaries.push({
-      startSec: lap.index === 0 ? 0 : lap.startSec,
+      startSec: lap.index === 0 ? startSec : lap.startSec,
       endSec: lap.endSec,
       timerSec: lap.durationSec,
       distanceM: hasDistance ? (Math.round(lapEndDistanceM * 100) - Math.round(start.distanceM * 100)) / 100 : null,
@@ -50,8 +51,8 @@ export function computeSummaries({ workout, laps, points }: WorkoutData): { sess
     });
   }
   const session: Summary = {
-    startSec: 0,
-    endSec: points.at(-1)?.t ?? 0,
+    startSec,
+    endSec: points.at(-1)?.t ?? startSec,
     timerSec: workout.durationSec,
     distanceM: hasDistance ? workout.distanceM : null,
     kcal: workout.kcal,

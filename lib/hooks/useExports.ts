@@ -2,9 +2,11 @@ import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-qu
 import { useEffect } from 'react';
 
 import { getExportRecords } from '@/lib/db/exportRecords';
+import { getWorkout } from '@/lib/db/workouts';
 import { getExportMutationKey } from '@/lib/export/ExportQueue';
 import type { HealthPermissionStatus } from '@/lib/export/HealthExporter';
 import type { ExportKey, ExportRecord } from '@/lib/export/types';
+import { getWorkoutRevision } from '@/lib/export/workoutRevision';
 
 import { queryKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
@@ -12,6 +14,8 @@ import { useRuntime } from './useRuntime';
 export interface QueuedExport extends ExportRecord {
   /** Auto-sync sends it once Summary is left. */
   isHeld: boolean;
+  /** What an export would send now. */
+  currentRevision: string | null;
 }
 
 export function useExportRecords(workoutId: string): UseQueryResult<QueuedExport[]> {
@@ -20,7 +24,9 @@ export function useExportRecords(workoutId: string): UseQueryResult<QueuedExport
     queryKey: queryKeys.exportRecords(workoutId),
     queryFn: async () => {
       const records = await getExportRecords(database, workoutId);
-      return records.map((record) => ({ ...record, isHeld: exportQueue.isExportHeld(record) }));
+      const workout = await getWorkout(database, workoutId);
+      const currentRevision = workout && getWorkoutRevision(workout);
+      return records.map((record) => ({ ...record, currentRevision, isHeld: exportQueue.isExportHeld(record) }));
     },
     // Deleting a workout removes its records without passing through the queue, and a restore reuses the id.
     staleTime: 0,

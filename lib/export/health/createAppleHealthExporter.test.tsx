@@ -122,3 +122,17 @@ test('rejects when the native save fails', async () => {
   const saveError = { message: 'Protected health data is inaccessible' };
   await expect(saveWorkouts([createHealthWorkout()], { saveError })).rejects.toMatchObject({ cause: saveError });
 });
+
+test('a corrected workout replaces the original with its trimmed times, distance and sport', async () => {
+  const correction = { keptRange: { startSec: 150, endSec: 600 }, distanceM: 800, recordedSport: 'run' };
+  const saved = await saveWorkouts([createHealthWorkout(), createHealthWorkout({ sport: 'walk', correction })]);
+  expect(saved).toMatchObject({
+    type: 'Walking',
+    startDate: '2027-01-05T18:02:30.000Z',
+    endDate: '2027-01-05T18:10:00.000Z',
+    distanceM: 800,
+    pauses: [],
+  });
+  expect(sumValues(saved, 'DistanceWalkingRunning')).toBeCloseTo(800);
+  expect(sumValues(saved, 'ActiveEnergyBurned')).toBe(saved.energyKcal);
+});

@@ -152,18 +152,24 @@ test.each([1, 600, 86_400])('the records of a workout with durationSec %d sum to
   expect(store.getRecords('HeartRate').flatMap(({ samples }) => samples)).toHaveLength(durationSec);
 });
 
-test('a second, shortened save leaves no stale record and keeps the adjacent workout', async () => {
+test('a corrected save leaves no stale record and keeps the adjacent workout', async () => {
   const original = createHealthWorkout();
   const adjacent = createHealthWorkout({ id: 'adjacent', startedAt: original.workout.endedAt, durationSec: 50 });
-  const shortened = createHealthWorkout({
-    idleRanges: [
-      { startSec: 0, endSec: 75 },
-      { startSec: 200, endSec: 630 },
-    ],
+  const corrected = createHealthWorkout({
+    sport: 'walk',
+    correction: { keptRange: { startSec: 75, endSec: 200 }, distanceM: 150, recordedSport: 'run' },
   });
-  const { store } = await saveWorkouts([original, adjacent, shortened]);
+  const { store, library } = await saveWorkouts([original, adjacent, corrected]);
   expect([...store.records.values()].filter(({ metadata }) => metadata.clientRecordVersion === 1)).toEqual([]);
-  expect(store.getRecords('ExerciseSession')).toHaveLength(2);
+  expect(store.getRecords('ExerciseSession')).toMatchObject([
+    {
+      exerciseType: library.ExerciseType.WALKING,
+      startTime: '2027-01-05T18:01:15.000Z',
+      endTime: '2027-01-05T18:03:20.000Z',
+      laps: [{ length: { value: 150 } }],
+    },
+    { metadata: { clientRecordId: 'adjacent' } },
+  ]);
   expect(store.getRecords('HeartRate').flatMap(({ samples }) => samples)).toHaveLength(95 + 50);
 });
 
