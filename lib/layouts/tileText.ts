@@ -28,7 +28,7 @@ const MAX_HEIGHT_FRACTION = 0.54;
 const VERTICAL_PADDING = 8;
 const MIN_STACKED_HEIGHT_EM = 7;
 
-function estimateValueWidthEm(value: string): number {
+export function estimateValueWidthEm(value: string): number {
   return [...value].reduce(
     (widthEm, glyph) => widthEm + (':.'.includes(glyph) ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM),
     0,
