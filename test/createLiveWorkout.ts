@@ -17,6 +17,7 @@ export function createLiveWorkout(overrides: Partial<LiveWorkout> = {}): LiveWor
     hasWriteError: false,
     currentLap: { index: 3, durationSec: 134, distanceM: 420 },
     lastLap: { index: 2, durationSec: 321, distanceM: 1000 },
+    intervals: null,
     lastMileSec: 520,
     ...overrides,
   };

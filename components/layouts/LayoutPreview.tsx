@@ -4,15 +4,16 @@ import { View } from 'react-native';
 import { SizedText } from '@/components/tiles/SizedText';
 import { TileFrame, type TileProps } from '@/components/tiles/TileFrame';
 import { TileGrid } from '@/components/tiles/TileGrid';
+import { TV_FONT_SCALE } from '@/components/tv/TvLiveView';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import type { Tile } from '@/lib/layouts/screenLayout';
 import { METRICS } from '@/lib/metrics/metrics';
 
-/** The grid's size on a typical phone and on a TV, before scaling. */
+/** The grid's size and font scale on a typical phone and on a TV, before scaling. */
 const GRID_SIZES = {
-  Portrait: { width: 358, height: 500 },
-  Landscape: { width: 600, height: 280 },
-  TV: { width: 864, height: 380 },
+  Portrait: { width: 358, height: 500, fontScale: 1 },
+  Landscape: { width: 600, height: 280, fontScale: 1 },
+  TV: { width: 864, height: 375, fontScale: TV_FONT_SCALE },
 };
 /** The fraction of a value's font size at which the longest label fits its tile. */
 const LABEL_SIZE_FRACTION = 0.45;
@@ -33,7 +34,7 @@ function PreviewTile({ tile, scale }: TileProps): ReactElement {
 /** The real grid, scaled down to fit its parent. */
 export function LayoutPreview({ tiles, mode }: { tiles: Tile[]; mode: PreviewMode }): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
-  const { width, height } = GRID_SIZES[mode];
+  const { width, height, fontScale } = GRID_SIZES[mode];
   const scale = size && Math.min(size.width / width, size.height / height);
   return (
     <View
@@ -45,7 +46,7 @@ export function LayoutPreview({ tiles, mode }: { tiles: Tile[]; mode: PreviewMod
     >
       {scale !== null && (
         <View aria-hidden className="absolute" style={{ width: width * scale, height: height * scale }}>
-          <TileGrid tiles={tiles} scale={scale} TileComponent={PreviewTile} />
+          <TileGrid tiles={tiles} scale={scale} fontScale={fontScale} TileComponent={PreviewTile} />
         </View>
       )}
     </View>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
@@ -6,13 +7,17 @@ import { formatLapLine, formatLastSplits } from '@/lib/metrics/metrics';
 
 import { SizedText } from './SizedText';
 
-/** Such as "Lap 4 · 0.42 km · 2:14". */
+const SPLIT_LINE_HEIGHT_EM = 1.15;
+/** The splits have room for two lines but take the height of one, so that wrapping never moves the tiles. */
+const SPLITS_MARGINS_EM = { top: -0.35, bottom: -0.65 };
+
+/** Such as "Lap 4 · 0.42 km · 2:14" or "Interval 2 · 1.20 km · 6:14". */
 export function LapLine({ fontSize }: { fontSize: number }): ReactElement | null {
   const units = useUnits();
   const line = useLiveState(useShallow(({ workout }) => workout && formatLapLine(workout, units)));
   if (!line) return null;
   return (
-    <SizedText aria-label={line.spoken} fontSize={fontSize} className="shrink font-bold">
+    <SizedText aria-label={line.spoken} numberOfLines={1} fontSize={fontSize} className="max-w-full shrink-0 font-bold">
       {line.text}
     </SizedText>
   );
@@ -21,11 +26,24 @@ export function LapLine({ fontSize }: { fontSize: number }): ReactElement | null
 /** Such as "Last lap 5:21". */
 export function LastSplits({ fontSize }: { fontSize: number }): ReactElement | null {
   const units = useUnits();
-  const line = useLiveState(useShallow(({ workout }) => workout && formatLastSplits(workout, units)));
-  if (!line?.text) return null;
+  const workout = useLiveState((state) => state.workout);
+  if (!workout) return null;
+  const lineHeight = fontSize * SPLIT_LINE_HEIGHT_EM;
   return (
-    <SizedText aria-label={line.spoken} fontSize={fontSize} className="shrink">
-      {line.text}
-    </SizedText>
+    <View
+      className="max-w-full shrink flex-row flex-wrap content-center justify-end self-start"
+      style={{
+        height: 2 * lineHeight,
+        marginTop: fontSize * SPLITS_MARGINS_EM.top,
+        marginBottom: fontSize * SPLITS_MARGINS_EM.bottom,
+        columnGap: fontSize,
+      }}
+    >
+      {formatLastSplits(workout, units).map(({ text, spoken }, index) => (
+        <SizedText key={index} aria-label={spoken} numberOfLines={1} fontSize={fontSize} lineHeight={lineHeight}>
+          {text}
+        </SizedText>
+      ))}
+    </View>
   );
 }

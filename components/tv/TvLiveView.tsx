@@ -9,12 +9,12 @@ import { TileGrid } from '@/components/tiles/TileGrid';
 import { ZoneBand } from '@/components/tiles/ZoneBand';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 import type { Tile } from '@/lib/layouts/screenLayout';
-import { formatStatus } from '@/lib/live-status/createLiveStatusContent';
+import { formatStatus } from '@/lib/metrics/metrics';
 
 import type { TvScaleProps } from './TvFrame';
 
 /** Enlarges the tiles' captions for reading from three metres. The phone's text size has no effect. */
-const TV_FONT_SCALE = 1.2;
+export const TV_FONT_SCALE = 1.2;
 
 /** A pause or a warning replaces the last splits, so the tiles keep their size. */
 function TvStatus({ scale }: TvScaleProps): ReactElement {
@@ -22,7 +22,7 @@ function TvStatus({ scale }: TvScaleProps): ReactElement {
   const isPaused = useLiveState(({ workout }) => workout?.state === 'paused');
   if (!status || !(status.isWarning || isPaused)) {
     return (
-      <View className="flex-1 items-end">
+      <View className="flex-1 flex-row justify-end">
         <LastSplits fontSize={20 * scale} />
       </View>
     );

@@ -1,6 +1,6 @@
 import { joinQuantity, MISSING_VALUE } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
-import { formatMetric, formatWorkoutStatus, formatZone } from '@/lib/metrics/metrics';
+import { formatMetric, formatStatus, formatZone } from '@/lib/metrics/metrics';
 import { PALETTES } from '@/lib/theme/palette';
 import type { Readings } from '@/lib/workout/Sensors';
 import type { LiveWorkout } from '@/stores/liveStore';
@@ -10,13 +10,6 @@ import type { LiveStatusContent } from './LiveStatus';
 const STALE_TIMEOUT_MS = 60_000;
 /** `durationSec` is whole seconds, so the start computed from it varies by up to a second between updates. */
 const TIMER_TOLERANCE_MS = 1500;
-
-export function formatStatus(workout: LiveWorkout): Pick<LiveStatusContent, 'statusText' | 'isWarning'> {
-  if (workout.hasWriteError) return { statusText: 'Couldn’t save', isWarning: true };
-  if (workout.state === 'recording' && workout.isTreadmillSilent)
-    return { statusText: 'No data from treadmill', isWarning: true };
-  return { statusText: formatWorkoutStatus(workout), isWarning: workout.state === 'interrupted' };
-}
 
 /** Keeps `previousEpochMs` while it is accurate, so that the system's timer never repeats or skips a second. */
 function computeTimerStart(workout: LiveWorkout, nowEpochMs: number, previousEpochMs: number | null): number | null {

@@ -1,7 +1,8 @@
+import { formatStatus } from '@/lib/metrics/metrics';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { LiveState } from '@/stores/liveStore';
 
-import { createLiveStatusContent, formatStatus } from './createLiveStatusContent';
+import { createLiveStatusContent } from './createLiveStatusContent';
 import type { LiveStatusContent } from './LiveStatus';
 
 const UPDATE_INTERVAL_MS = 3000;

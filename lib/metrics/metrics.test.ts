@@ -57,7 +57,23 @@ test('omits the distance from the lap line without a treadmill', () => {
   expect(formatLapLine(createLiveWorkout({ distanceM: null }), 'km').text).toBe('Lap 4 · 2:14');
 });
 
-test('adds the last mile to the splits only in miles', () => {
-  expect(formatLastSplits(createLiveWorkout(), 'km').text).toBe('Last lap 5:21');
-  expect(formatLastSplits(createLiveWorkout(), 'mi').text).toBe('Last lap 5:21 · Last mile 8:40');
+test.each([
+  ['km', ['Last lap 5:21']],
+  ['mi', ['Last lap 5:21', 'Last mile 8:40']],
+] as const)('lists the last splits in %s', (units, expectedTexts) => {
+  expect(formatLastSplits(createLiveWorkout(), units).map(({ text }) => text)).toEqual(expectedTexts);
+});
+
+test('shows the current and last interval and the current lap after a lap mark', () => {
+  const workout = createLiveWorkout({
+    intervals: {
+      current: { index: 1, durationSec: 374, distanceM: 1200 },
+      last: { index: 0, durationSec: 743, distanceM: 2220 },
+    },
+  });
+  expect(formatLapLine(workout, 'km').text).toBe('Interval 2 · 1.20 km · 6:14');
+  expect(formatLastSplits(workout, 'km')).toEqual([
+    { text: 'Last 12:23', spoken: 'Last interval 12 minutes 23 seconds' },
+    { text: 'Lap 4 · 2:14', spoken: 'Lap 4, 2 minutes 14 seconds' },
+  ]);
 });

@@ -11,6 +11,7 @@ import {
   type Quantity,
 } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
+import type { LiveLap } from '@/lib/workout/LiveLapTracker';
 import { computeMaxHrPercent, computeZoneIndex } from '@/lib/workout/zones';
 import type { LiveState, LiveWorkout } from '@/stores/liveStore';
 
@@ -100,6 +101,14 @@ export function formatWorkoutStatus({ state }: Pick<LiveWorkout, 'state'>): stri
   return { recording: 'Recording', paused: 'Paused', interrupted: 'Reconnecting…' }[state];
 }
 
+/** The state, or the fault that takes precedence over it. */
+export function formatStatus(workout: LiveWorkout): { statusText: string; isWarning: boolean } {
+  if (workout.hasWriteError) return { statusText: 'Couldn’t save', isWarning: true };
+  if (workout.state === 'recording' && workout.isTreadmillSilent)
+    return { statusText: 'No data from treadmill', isWarning: true };
+  return { statusText: formatWorkoutStatus(workout), isWarning: workout.state === 'interrupted' };
+}
+
 /** Joins a title and the quantities that have a value, as in "Lap 4 · 0.42 km · 2:14". */
 function joinLine(title: string, quantities: Quantity[]): DisplayText {
   const available = quantities.filter(({ value }) => value !== MISSING_VALUE);
@@ -115,20 +124,37 @@ export function formatStatusLine(workout: LiveWorkout, units: Units): DisplayTex
   return joinLine(formatWorkoutStatus(workout), [formatDuration(durationSec), formatDistance(distanceM, units)]);
 }
 
-export function formatLapLine({ currentLap, distanceM }: LiveWorkout, units: Units): DisplayText {
-  return joinLine(`Lap ${currentLap.index + 1}`, [
-    formatDistance(distanceM === null ? null : currentLap.distanceM, units),
-    formatDuration(currentLap.durationSec),
+function formatLapTitle(noun: 'Lap' | 'Interval', { index }: LiveLap): string {
+  return `${noun} ${index + 1}`;
+}
+
+/** The current lap or, after a tap on Lap, the current interval. */
+export function formatLapLine({ currentLap, intervals, distanceM }: LiveWorkout, units: Units): DisplayText {
+  const lap = intervals?.current ?? currentLap;
+  return joinLine(formatLapTitle(intervals ? 'Interval' : 'Lap', lap), [
+    formatDistance(distanceM === null ? null : lap.distanceM, units),
+    formatDuration(lap.durationSec),
   ]);
 }
 
-/** The last lap's time and, in miles, the last mile's. Empty before the first of them. */
-export function formatLastSplits({ lastLap, lastMileSec }: LiveWorkout, units: Units): DisplayText {
-  const splits: (Quantity & { label: string })[] = [];
-  if (lastLap) splits.push({ label: 'Last lap', ...formatDuration(lastLap.durationSec) });
-  if (units === 'mi' && lastMileSec !== null) splits.push({ label: 'Last mile', ...formatDuration(lastMileSec) });
-  return {
-    text: splits.map(({ label, value }) => `${label} ${value}`).join(' · '),
-    spoken: splits.map(({ label, spoken }) => `${label} ${spoken}`).join(', '),
-  };
+function formatSplit(label: string, durationSec: number, spokenLabel = label): DisplayText {
+  const { value, spoken } = formatDuration(durationSec);
+  return { text: `${label} ${value}`, spoken: `${spokenLabel} ${spoken}` };
+}
+
+/** What accompanies the lap line: the last lap, or the last interval and the current lap; in miles, the last mile too. */
+export function formatLastSplits(workout: LiveWorkout, units: Units): DisplayText[] {
+  const { currentLap, lastLap, intervals, lastMileSec } = workout;
+  const mileSplits =
+    units === 'mi' && lastMileSec !== null
+      ? [formatSplit(intervals ? 'Mile' : 'Last mile', lastMileSec, 'Last mile')]
+      : [];
+  if (!intervals) return lastLap ? [formatSplit('Last lap', lastLap.durationSec), ...mileSplits] : mileSplits;
+  // One line holds two durations at the largest font scale, so the mile's replaces the lap's.
+  const lapDurations = mileSplits.length > 0 ? [] : [formatDuration(currentLap.durationSec)];
+  return [
+    formatSplit('Last', intervals.last.durationSec, 'Last interval'),
+    joinLine(formatLapTitle('Lap', currentLap), lapDurations),
+    ...mileSplits,
+  ];
 }

@@ -1,6 +1,6 @@
 import { METERS_PER_UNIT } from '@/lib/format/units';
 
-import { findLapBoundaries, type LapRules, TRACK_START, type TrackPosition } from './laps';
+import { createIntervalRules, findLapBoundaries, type LapRules, TRACK_START, type TrackPosition } from './laps';
 import { findTimerSecAt, getDistanceAt, type Track } from './track';
 
 export interface LiveLap {
@@ -13,6 +13,8 @@ export interface LiveLap {
 export interface LiveLaps {
   currentLap: LiveLap;
   lastLap: LiveLap | null;
+  /** From tap to tap, uncut by automatic laps. Null before the first tap on Lap. */
+  intervals: { current: LiveLap; last: LiveLap } | null;
   /** Duration of the last whole mile. */
   lastMileSec: number | null;
 }
@@ -28,22 +30,20 @@ function measureLastMileSec({ points }: Track): number | null {
 }
 
 /** Follows the laps of a growing track, looking only at the part that a later distance step can still change. */
-export class LiveLapTracker {
+class BoundaryTracker {
   private track: Track | null = null;
   private boundaries = [TRACK_START];
   private stepStartIndex = 0;
   private totalM = 0;
   private markCount = 0;
 
-  /** `distanceM` is the running total, which may be a packet ahead of the track. */
-  measureLaps(track: Track, rules: LapRules, distanceM: number): LiveLaps {
+  measureLaps(track: Track, rules: LapRules, distanceM: number): { current: LiveLap; last: LiveLap | null } {
     this.updateBoundaries(track, rules);
     const { boundaries } = this;
     const index = boundaries.length - 1;
     return {
-      currentLap: measureLap(index, boundaries[index], { timerSec: track.points.length, distanceM }),
-      lastLap: index > 0 ? measureLap(index - 1, boundaries[index - 1], boundaries[index]) : null,
-      lastMileSec: measureLastMileSec(track),
+      current: measureLap(index, boundaries[index], { timerSec: track.points.length, distanceM }),
+      last: index > 0 ? measureLap(index - 1, boundaries[index - 1], boundaries[index]) : null,
     };
   }
 
@@ -59,5 +59,22 @@ export class LiveLapTracker {
     this.stepStartIndex = track.stepStartIndex;
     this.totalM = totalM;
     this.markCount = rules.lapMarksSec.length;
+  }
+}
+
+export class LiveLapTracker {
+  private readonly lapTracker = new BoundaryTracker();
+  private readonly intervalTracker = new BoundaryTracker();
+
+  /** `distanceM` is the running total, which may be a packet ahead of the track. */
+  measureLaps(track: Track, rules: LapRules, distanceM: number): LiveLaps {
+    const laps = this.lapTracker.measureLaps(track, rules, distanceM);
+    const { current, last } = this.intervalTracker.measureLaps(track, createIntervalRules(rules), distanceM);
+    return {
+      currentLap: laps.current,
+      lastLap: laps.last,
+      intervals: last && { current, last },
+      lastMileSec: measureLastMileSec(track),
+    };
   }
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { computeLaps, findLapBoundaries, TRACK_START } from './laps';
+import { computeLaps, createIntervalRules, findLapBoundaries, TRACK_START } from './laps';
 import { LiveLapTracker } from './LiveLapTracker';
 import { appendToTrack, buildTrack } from './track';
 
@@ -81,6 +81,23 @@ test('shows live, at each second, the lap that the whole track gives', () => {
     });
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
+});
+
+test('measures live the intervals that computeLaps gives at Finish', () => {
+  const property = fc.property(workoutArbitrary, ({ speeds, resolutionM, lapDistanceM, lapMarksSec }) => {
+    const track = buildTrack([], []);
+    const tracker = new LiveLapTracker();
+    for (const sample of createSamples(speeds, resolutionM)) {
+      appendToTrack(track, sample);
+      const rules = { lapDistanceM, lapMarksSec: lapMarksSec.filter((t) => t < sample.t) };
+      const { intervals } = tracker.measureLaps(track, rules, sample.distanceM);
+      const [last, current] = computeLaps(track.points, createIntervalRules(rules))
+        .slice(-2)
+        .map(({ index, durationSec, distanceM }) => ({ index, durationSec, distanceM }));
+      expect(intervals).toEqual(current ? { current, last } : null);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
 test('measures the last whole mile', () => {

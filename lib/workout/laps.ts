@@ -22,6 +22,11 @@ export interface LapBoundary extends TrackPosition {
 
 export const TRACK_START: TrackPosition = { timerSec: 0, distanceM: 0 };
 
+/** Intervals run from one tap on Lap to the next. */
+export function createIntervalRules({ lapMarksSec }: LapRules): LapRules {
+  return { lapDistanceM: Infinity, lapMarksSec };
+}
+
 /**
  * The ends of the automatic and manual laps after `origin`. A lap lasts at least a second,
  * so of several boundaries in one second only the first is kept, automatic ones first.

@@ -85,8 +85,8 @@ test('marks a lap, pauses, resumes, and finishes on a hold but not on a tap', as
   await app.fastForward(40);
   await app.pressButton('Lap');
   await app.fastForward(10);
-  await expect(page.getByText('Lap 2 · 0.03 km · 0:10')).toBeVisible();
-  await expect(page.getByText('Last lap 0:40')).toBeVisible();
+  await expect(page.getByText('Interval 2 · 0.03 km · 0:10')).toBeVisible();
+  await expect(page.getByText('Last 0:40')).toBeVisible();
   await app.pressButton('Pause');
   await app.fastForward(30);
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
