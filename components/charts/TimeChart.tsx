@@ -1,88 +1,142 @@
-import { type ReactElement, useState } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Text } from '@/components/ui/text';
+import { IconButton } from '@/components/ui/button';
+import { Heading, Text } from '@/components/ui/text';
 import type { ChartSeries, WorkoutChart } from '@/lib/charts/buildWorkoutChart';
-import { buildLinePath, computeTimeTicks, createScale, removeOverlappingTicks, type Scale } from '@/lib/charts/scales';
-import { formatDuration } from '@/lib/format/quantities';
-import { useSystemState } from '@/lib/hooks/useRuntime';
+import { type CursorReading, readCursor, stepCursor } from '@/lib/charts/cursor';
+import { computeTimeTicks } from '@/lib/charts/scales';
+import { formatDuration, joinQuantity } from '@/lib/format/quantities';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
+import { useRuntime, useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import { usePalette } from '@/lib/theme/usePalette';
 
-const PLOT_HEIGHT_DP = 156;
-const LINE_WIDTH_DP = 1.75;
-const POINT_RADIUS_DP = 3;
-const LABEL_MARGIN_DP = 6;
-const BAND_OPACITY = 0.24;
-/** Of caption text at a font scale of 1. */
-const CHARACTER_WIDTH_DP = 8;
-const LINE_HEIGHT_DP = 16;
+import {
+  CHARACTER_WIDTH_DP,
+  type ChartGeometry,
+  computeChartGeometry,
+  createValueScale,
+  LINE_HEIGHT_DP,
+} from './chartGeometry';
+import { SeriesPlot } from './SeriesPlot';
 
-interface ChartGeometry {
-  valueAxisWidthDp: number;
-  plotWidthDp: number;
-  fontScale: number;
-  scaleTime: Scale;
+const ACTIVATION_DISTANCE_DP = 6;
+// At a font scale of 1. The cursor's text has its space reserved, so that no plot moves under the finger.
+const VALUE_WIDTH_DP = 80;
+const POSITION_WIDTH_DP = 160;
+const READING_LINE_HEIGHT_DP = 20;
+
+/** A tap or a horizontal drag moves the cursor. A vertical drag fails both, which leaves it to the scroll view. */
+function createCursorGesture({ findTimeAt }: ChartGeometry, onMove: (cursorSec: number) => void): ComposedGesture {
+  const moveCursor = ({ x }: { x: number }): void => onMove(findTimeAt(x));
+  return Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
+      .failOffsetY([-ACTIVATION_DISTANCE_DP * 2, ACTIVATION_DISTANCE_DP * 2])
+      .onStart(moveCursor)
+      .onUpdate(moveCursor),
+    Gesture.Tap().runOnJS(true).maxDistance(ACTIVATION_DISTANCE_DP).onStart(moveCursor),
+  );
 }
 
-function SeriesPlot({ series, geometry }: { series: ChartSeries; geometry: ChartGeometry }): ReactElement {
-  const { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime } = geometry;
-  const palette = usePalette();
-  const scaleValue = createScale(series.range, PLOT_HEIGHT_DP, 0);
-  const labelHeightDp = LINE_HEIGHT_DP * fontScale;
+interface CursorControlsProps {
+  cursor: CursorReading | null;
+  fontScale: number;
+  onStep: (direction: 1 | -1) => void;
+}
+
+/** The cursor's position, between the buttons that move it without a drag. */
+function CursorControls({ cursor, fontScale, onStep }: CursorControlsProps): ReactElement {
+  const [size, handleLayout] = useMeasuredSize();
+  const lineCount = size && size.width < POSITION_WIDTH_DP * fontScale ? 2 : 1;
   return (
-    <View accessible role="img" aria-label={`${series.name} chart, ${series.description}`} className="flex-row">
-      <View style={{ width: valueAxisWidthDp }}>
-        {removeOverlappingTicks(series.ticks, scaleValue, labelHeightDp).map(({ value, label }) => (
-          <Text
-            key={value}
-            variant="caption"
-            isTabular
-            className="absolute"
-            style={{ top: scaleValue(value) - labelHeightDp / 2 }}
-          >
-            {label}
-          </Text>
-        ))}
+    <View className="-mx-3 -mt-3 flex-row items-center">
+      <IconButton
+        label="Earlier in the workout"
+        icon={ChevronLeft}
+        color="mutedForeground"
+        onPress={() => onStep(-1)}
+      />
+      <View
+        accessible
+        role="group"
+        aria-label={cursor?.spoken}
+        className="flex-1 justify-center"
+        style={{ minHeight: lineCount * READING_LINE_HEIGHT_DP * fontScale }}
+        onLayout={handleLayout}
+      >
+        <Text isTabular className={`text-center text-sm ${cursor ? 'font-semibold' : 'text-muted-foreground'}`}>
+          {cursor?.positionText ?? 'Drag across a chart'}
+        </Text>
       </View>
-      <Svg width={plotWidthDp} height={PLOT_HEIGHT_DP}>
-        {series.bands.map(({ min, max, color }) => (
-          <Rect
-            key={color}
-            y={scaleValue(max)}
-            width={plotWidthDp}
-            height={scaleValue(min) - scaleValue(max)}
-            fill={palette[color]}
-            fillOpacity={BAND_OPACITY}
-            stroke={palette.card}
-          />
-        ))}
-        <Path
-          d={buildLinePath(series.segments, scaleTime, scaleValue)}
-          fill="none"
-          stroke={palette.foreground}
-          strokeWidth={LINE_WIDTH_DP}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        {series.segments
-          .filter((segment) => segment.length === 1)
-          .map(([{ t, value }]) => (
-            <Circle key={t} cx={scaleTime(t)} cy={scaleValue(value)} r={POINT_RADIUS_DP} fill={palette.foreground} />
-          ))}
-      </Svg>
+      <IconButton label="Later in the workout" icon={ChevronRight} color="mutedForeground" onPress={() => onStep(1)} />
     </View>
   );
 }
 
-function TimeAxis({ endSec, geometry }: { endSec: number; geometry: ChartGeometry }): ReactElement {
+interface SeriesSectionProps {
+  series: ChartSeries;
+  geometry: ChartGeometry;
+  cursor: { t: number; value: number | null } | null;
+}
+
+function SeriesSection({ series, geometry, cursor }: SeriesSectionProps): ReactElement {
+  const { valueAxisWidthDp, fontScale, scaleTime } = geometry;
+  const palette = usePalette();
+  // A tick label at either end of the range extends this far beyond the plot.
+  const labelOverflowDp = (LINE_HEIGHT_DP * fontScale) / 2;
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Heading variant="strong">{series.name}</Heading>
+        <Text variant="caption">{series.caption}</Text>
+        <Text
+          isTabular
+          aria-hidden
+          className="grow text-right text-sm font-semibold"
+          style={{ width: VALUE_WIDTH_DP * fontScale, height: READING_LINE_HEIGHT_DP * fontScale }}
+        >
+          {cursor && joinQuantity(series.formatValue(cursor.value))}
+        </Text>
+      </View>
+      <View style={{ marginVertical: labelOverflowDp }}>
+        <SeriesPlot series={series} geometry={geometry} />
+        {cursor && (
+          <View
+            className="absolute inset-y-0 w-px bg-foreground"
+            style={{ left: valueAxisWidthDp + scaleTime(cursor.t) }}
+          >
+            {cursor.value !== null && (
+              <View
+                className="absolute -ml-[6px] -mt-[6px] h-[13px] w-[13px] rounded-full border-2 border-card"
+                style={{ top: createValueScale(series)(cursor.value), backgroundColor: palette[series.color] }}
+              />
+            )}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function TimeAxis({
+  chart: { startSec, endSec },
+  geometry,
+}: {
+  chart: WorkoutChart;
+  geometry: ChartGeometry;
+}): ReactElement {
   const { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime } = geometry;
-  const labelWidthDp = formatDuration(endSec).value.length * CHARACTER_WIDTH_DP * fontScale;
+  const labelWidthDp = formatDuration(endSec - startSec).value.length * CHARACTER_WIDTH_DP * fontScale;
   // The last label may shift left by half its width to stay inside the plot.
   const maxIntervalCount = Math.max(1, plotWidthDp / (labelWidthDp * 1.5));
   return (
-    <View aria-hidden style={{ marginLeft: valueAxisWidthDp, height: LINE_HEIGHT_DP * fontScale }}>
-      {computeTimeTicks(endSec, maxIntervalCount).map(({ value, label }) => (
+    <View aria-hidden className="-mt-2" style={{ marginLeft: valueAxisWidthDp, height: LINE_HEIGHT_DP * fontScale }}>
+      {computeTimeTicks(endSec - startSec, maxIntervalCount).map(({ value, label }) => (
         <Text
           key={value}
           variant="caption"
@@ -90,7 +144,7 @@ function TimeAxis({ endSec, geometry }: { endSec: number; geometry: ChartGeometr
           className="absolute text-center"
           style={{
             width: labelWidthDp,
-            left: Math.min(scaleTime(value) - labelWidthDp / 2, plotWidthDp - labelWidthDp),
+            left: Math.min(scaleTime(startSec + value) - labelWidthDp / 2, plotWidthDp - labelWidthDp),
           }}
         >
           {label}
@@ -100,25 +154,40 @@ function TimeAxis({ endSec, geometry }: { endSec: number; geometry: ChartGeometr
   );
 }
 
-/** One plot for each series, stacked above a shared time axis. */
-export function TimeChart({ chart: { series, endSec } }: { chart: WorkoutChart }): ReactElement {
-  const [widthDp, setWidthDp] = useState(0);
+/** One plot for each series, stacked above a shared time axis, with one cursor. `chart.series` must not be empty. */
+export function TimeChart({ chart }: { chart: WorkoutChart }): ReactElement {
+  const { system } = useRuntime().services;
+  const units = useUnits();
   const fontScale = useSystemState((state) => state.fontScale);
-  const labelLength = Math.max(0, ...series.flatMap(({ ticks }) => ticks.map(({ label }) => label.length)));
-  const valueAxisWidthDp = labelLength * CHARACTER_WIDTH_DP * fontScale + LABEL_MARGIN_DP;
-  const plotWidthDp = Math.max(0, widthDp - valueAxisWidthDp);
-  const scaleTime = createScale({ min: 0, max: endSec }, POINT_RADIUS_DP, plotWidthDp - POINT_RADIUS_DP);
-  const geometry = { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime };
+  const [size, handleLayout] = useMeasuredSize();
+  const [cursorSec, setCursorSec] = useState<number | null>(null);
+  const widthDp = size?.width ?? 0;
+  const geometry = useMemo(() => computeChartGeometry(chart, widthDp, fontScale), [chart, widthDp, fontScale]);
+  const gesture = useMemo(() => createCursorGesture(geometry, setCursorSec), [geometry]);
+  const cursor = cursorSec === null ? null : readCursor(chart, cursorSec, units);
+
+  function handleStep(direction: 1 | -1): void {
+    const { t, spoken } = readCursor(chart, stepCursor(chart, cursor?.t ?? null, direction), units);
+    setCursorSec(t);
+    system.announceMessage(spoken);
+  }
+
   return (
-    <View
-      className="gap-1"
-      style={{ opacity: widthDp > 0 ? 1 : 0 }}
-      onLayout={({ nativeEvent }) => setWidthDp(nativeEvent.layout.width)}
-    >
-      {series.map((item) => (
-        <SeriesPlot key={item.name} series={item} geometry={geometry} />
-      ))}
-      <TimeAxis endSec={endSec} geometry={geometry} />
+    <View style={{ opacity: size ? 1 : 0 }} onLayout={handleLayout}>
+      <CursorControls cursor={cursor} fontScale={fontScale} onStep={handleStep} />
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} className="gap-2">
+          {chart.series.map((series, index) => (
+            <SeriesSection
+              key={series.field}
+              series={series}
+              geometry={geometry}
+              cursor={cursor && { t: cursor.t, value: cursor.values[index] }}
+            />
+          ))}
+          <TimeAxis chart={chart} geometry={geometry} />
+        </View>
+      </GestureDetector>
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { hasDistance } from '@/components/history/formatWorkoutStats';
 import { Button } from '@/components/ui/button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import {
   formatCount,
@@ -15,6 +16,8 @@ import {
 } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
+import { useWorkoutData } from '@/lib/hooks/useWorkouts';
+import { computeLapTables, type LapKind, type LapTable } from '@/lib/workout/lapTables';
 import type { Lap, Workout } from '@/lib/workout/types';
 
 import { SectionCard } from './SectionCard';
@@ -22,6 +25,8 @@ import { SectionCard } from './SectionCard';
 const INITIAL_LAP_COUNT = 12;
 const LAP_PAGE_SIZE = 100;
 const MAX_TABLE_FONT_SCALE = 1.15;
+const ROW_LABELS: Record<LapKind, string> = { lap: 'Lap', split: 'Split', interval: 'Interval' };
+const SPLIT_CAPTIONS: Record<Units, string> = { km: 'Per kilometre', mi: 'Per mile' };
 
 interface LapCell {
   label: string;
@@ -42,7 +47,7 @@ function TableHeader({ cells }: { cells: LapCell[] }): ReactElement {
   return (
     <View aria-hidden className="flex-row pb-2">
       <Text variant="caption" className="min-w-7">
-        Lap
+        #
       </Text>
       {cells.map(({ label, quantity }) => (
         <Text key={label} variant="caption" className="flex-1 text-right">
@@ -54,10 +59,12 @@ function TableHeader({ cells }: { cells: LapCell[] }): ReactElement {
 }
 
 function LapRow({
+  rowLabel,
   lapNumber,
   cells,
   isTable,
 }: {
+  rowLabel: string;
   lapNumber: number;
   cells: LapCell[];
   isTable: boolean;
@@ -66,11 +73,11 @@ function LapRow({
     <View
       accessible
       role="group"
-      aria-label={[`Lap ${lapNumber}`, ...cells.map(({ quantity }) => quantity.spoken)].join(', ')}
+      aria-label={[`${rowLabel} ${lapNumber}`, ...cells.map(({ quantity }) => quantity.spoken)].join(', ')}
       className={`flex-row border-t border-border py-2 ${isTable ? '' : 'flex-wrap gap-x-4'}`}
     >
       <Text isTabular className={`text-sm font-semibold ${isTable ? 'min-w-7' : 'w-full'}`}>
-        {isTable ? lapNumber : `Lap ${lapNumber}`}
+        {isTable ? lapNumber : `${rowLabel} ${lapNumber}`}
       </Text>
       {cells.map(({ label, quantity }) => (
         <Text key={label} isTabular className={`text-sm ${isTable ? 'flex-1 text-right' : ''}`}>
@@ -81,19 +88,19 @@ function LapRow({
   );
 }
 
-export function LapsCard({ workout, laps }: { workout: Workout; laps: Lap[] }): ReactElement | null {
+function LapRows({ workout, table: { kind, laps } }: { workout: Workout; table: LapTable }): ReactElement {
   const units = useUnits();
   const isTable = useSystemState(({ fontScale }) => fontScale <= MAX_TABLE_FONT_SCALE);
   const [visibleCount, setVisibleCount] = useState(INITIAL_LAP_COUNT);
   const nextPageCount = Math.min(laps.length - visibleCount, LAP_PAGE_SIZE);
-  if (laps.length === 0) return null;
   return (
-    <SectionCard title="Laps" caption={formatCount(laps.length, 'lap')}>
+    <>
       <View className="-mb-2">
         {isTable && <TableHeader cells={formatLapCells(laps[0], workout, units)} />}
         {laps.slice(0, visibleCount).map((lap) => (
           <LapRow
             key={lap.index}
+            rowLabel={ROW_LABELS[kind]}
             lapNumber={lap.index + 1}
             cells={formatLapCells(lap, workout, units)}
             isTable={isTable}
@@ -103,10 +110,39 @@ export function LapsCard({ workout, laps }: { workout: Workout; laps: Lap[] }): 
       {nextPageCount > 0 && (
         <Button
           variant="secondary"
-          label={`Show ${formatCount(nextPageCount, 'more lap')}`}
+          label={`Show ${formatCount(nextPageCount, `more ${kind}`)}`}
           onPress={() => setVisibleCount(visibleCount + nextPageCount)}
         />
       )}
+    </>
+  );
+}
+
+/** Shows the stored `laps` at once. Splits and intervals join them when the samples have loaded. */
+export function LapsCard({ workout, laps }: { workout: Workout; laps: Lap[] }): ReactElement | null {
+  const units = useUnits();
+  const { data, isError } = useWorkoutData(workout.id);
+  const [selectedKind, setSelectedKind] = useState<LapKind>('lap');
+  const tables = useMemo<LapTable[]>(
+    () => (data && !isError ? computeLapTables(data, units) : [{ kind: 'lap', laps }]),
+    [data, isError, units, laps],
+  );
+  const table = tables.find(({ kind }) => kind === selectedKind) ?? tables[0];
+  if (table.laps.length === 0) return null;
+  return (
+    <SectionCard
+      title={`${ROW_LABELS[table.kind]}s`}
+      caption={table.kind === 'split' ? SPLIT_CAPTIONS[units] : formatCount(table.laps.length, table.kind)}
+    >
+      {tables.length > 1 && (
+        <SegmentedControl
+          label="Divide the workout into"
+          options={tables.map(({ kind }) => ({ value: kind, label: `${ROW_LABELS[kind]}s` }))}
+          value={table.kind}
+          onChange={setSelectedKind}
+        />
+      )}
+      <LapRows key={table.kind} workout={workout} table={table} />
     </SectionCard>
   );
 }

@@ -1,61 +1,45 @@
-import { formatCount, formatHeartRate } from '@/lib/format/quantities';
-import { type ColorToken, ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
-import type { WorkoutData } from '@/lib/workout/types';
-import { computeZoneBoundsBpm } from '@/lib/workout/zones';
+import { formatCount } from '@/lib/format/quantities';
+import type { Units } from '@/lib/format/units';
+import type { TimeRange, TrackPoint, WorkoutData } from '@/lib/workout/types';
 
 import { downsampleSeries, type Segment } from './downsampleSeries';
-import type { Tick, ValueRange } from './scales';
+import type { Tick } from './scales';
+import { defineHeartRateSeries, defineInclineSeries, definePaceSeries, type SeriesDefinition } from './series';
 
 /** About one bucket for each dp of a phone's plot. */
 const BUCKET_COUNT = 300;
-const HR_MARGIN_BPM = 8;
 
-export interface ChartSeries {
-  name: string;
-  /** What a screen reader says instead of the plot. */
-  description: string;
+export interface ChartSeries extends Omit<SeriesDefinition, 'tickValues'> {
   segments: Segment[];
-  range: ValueRange;
-  /** Ascending. */
   ticks: Tick[];
-  bands: (ValueRange & { color: ColorToken })[];
 }
 
-/** Series that share a time axis from 0 to `endSec`, pauses included. */
-export interface WorkoutChart {
-  endSec: number;
+/** Series that share a time axis, pauses included. Its labels count from `startSec`, which a trim moves. */
+export interface WorkoutChart extends TimeRange {
   series: ChartSeries[];
+  /** At full resolution, for the cursor. */
+  points: readonly TrackPoint[];
 }
 
-function buildHeartRateSeries({ workout, points }: WorkoutData): ChartSeries | null {
-  const segments = downsampleSeries(points, ({ hr }) => hr, BUCKET_COUNT);
-  if (segments.length === 0) return null;
-  const values = segments.flat().map(({ value }) => value);
-  const minHr = Math.min(...values);
-  const maxHr = Math.max(...values);
-  const boundsBpm = computeZoneBoundsBpm(workout.zones);
-  const range = {
-    min: Math.min(minHr, boundsBpm[0]) - HR_MARGIN_BPM,
-    max: Math.max(maxHr + HR_MARGIN_BPM, workout.zones.maxHr),
-  };
+function buildSeries({ tickValues, ...definition }: SeriesDefinition, points: readonly TrackPoint[]): ChartSeries {
+  const segments = downsampleSeries(points, (point) => point[definition.field], BUCKET_COUNT);
   const gapText = segments.length > 1 ? `, with ${formatCount(segments.length - 1, 'gap')}` : '';
   return {
-    name: 'Heart rate',
-    description: `from ${minHr} to ${formatHeartRate(maxHr).spoken}, average ${workout.avgHr}${gapText}`,
+    ...definition,
+    description: definition.description + gapText,
     segments,
-    range,
-    ticks: boundsBpm.map((value) => ({ value, label: String(value) })),
-    bands: [range.min, ...boundsBpm].map((min, index) => ({
-      min,
-      max: boundsBpm[index] ?? range.max,
-      color: ZONE_COLOR_TOKENS[index],
-    })),
+    ticks: tickValues.map((value) => ({ value, label: definition.formatValue(value).value })),
   };
 }
 
-export function buildWorkoutChart(data: WorkoutData): WorkoutChart {
+export function buildWorkoutChart(data: WorkoutData, units: Units): WorkoutChart {
+  const { points } = data;
   return {
-    endSec: data.points.at(-1)?.t ?? 0,
-    series: [buildHeartRateSeries(data)].filter((series) => series !== null),
+    startSec: (points.at(0)?.t ?? 1) - 1,
+    endSec: points.at(-1)?.t ?? 0,
+    series: [defineHeartRateSeries(data), definePaceSeries(data, units), defineInclineSeries(data)]
+      .filter((definition) => definition !== null)
+      .map((definition) => buildSeries(definition, points)),
+    points,
   };
 }

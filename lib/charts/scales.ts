@@ -18,32 +18,40 @@ export interface Tick {
 /** Maps a value to a coordinate in dp. */
 export type Scale = (value: number) => number;
 
-export function createScale({ min, max }: ValueRange, startDp: number, endDp: number): Scale {
-  return (value) => startDp + ((value - min) / (max - min)) * (endDp - startDp);
+export function clampValue(value: number, { min, max }: ValueRange): number {
+  return Math.max(min, Math.min(max, value));
 }
 
-/** Round times from 0, at least `endSec / maxIntervalCount` apart. */
-export function computeTimeTicks(endSec: number, maxIntervalCount: number): Tick[] {
+/** A value outside `range` maps to the nearest end. */
+export function createScale(range: ValueRange, startDp: number, endDp: number): Scale {
+  return (value) => startDp + ((clampValue(value, range) - range.min) / (range.max - range.min)) * (endDp - startDp);
+}
+
+/** A round duration of at least `endSec / maxIntervalCount`, or `endSec` where none fits. */
+export function computeTimeStepSec(endSec: number, maxIntervalCount: number): number {
   const minStepSec = endSec / maxIntervalCount;
   const stepSec =
     TIME_STEPS_SEC.find((candidateSec) => candidateSec >= minStepSec) ??
     Math.ceil(minStepSec / SECONDS_PER_HOUR) * SECONDS_PER_HOUR;
-  // Where no round time fits, the end of the axis is labelled instead.
-  const intervalSec = Math.min(stepSec, endSec);
+  return Math.min(stepSec, endSec);
+}
+
+export function computeTimeTicks(endSec: number, maxIntervalCount: number): Tick[] {
+  const intervalSec = computeTimeStepSec(endSec, maxIntervalCount);
   return Array.from({ length: Math.floor(endSec / intervalSec) + 1 }, (_, index) => ({
     value: index * intervalSec,
     label: formatDuration(index * intervalSec).value,
   }));
 }
 
-/** Drops each tick that lies within `minSpacingDp` of the last one kept. */
+/** Drops each tick that lies within `minSpacingDp` of an earlier one that is kept. */
 export function removeOverlappingTicks(ticks: readonly Tick[], scaleValue: Scale, minSpacingDp: number): Tick[] {
-  let previousDp = Infinity;
-  return ticks.filter(({ value }) => {
-    if (Math.abs(scaleValue(value) - previousDp) < minSpacingDp) return false;
-    previousDp = scaleValue(value);
-    return true;
-  });
+  const keptTicks: Tick[] = [];
+  for (const tick of ticks) {
+    const tickDp = scaleValue(tick.value);
+    if (keptTicks.every(({ value }) => Math.abs(scaleValue(value) - tickDp) >= minSpacingDp)) keptTicks.push(tick);
+  }
+  return keptTicks;
 }
 
 /** SVG path data with one subpath a segment. */
@@ -52,4 +60,14 @@ export function buildLinePath(segments: readonly Segment[], scaleTime: Scale, sc
     .map((segment) => segment.map(({ t, value }) => `${scaleTime(t).toFixed(1)} ${scaleValue(value).toFixed(1)}`))
     .map((coordinates) => `M${coordinates.join('L')}`)
     .join('');
+}
+
+/** SVG path data for the area between each segment and the value 0. */
+export function buildAreaPath(segments: readonly Segment[], scaleTime: Scale, scaleValue: Scale): string {
+  const outlines = segments.map((segment) => [
+    { t: segment[0].t, value: 0 },
+    ...segment,
+    { t: segment[segment.length - 1].t, value: 0 },
+  ]);
+  return buildLinePath(outlines, scaleTime, scaleValue);
 }

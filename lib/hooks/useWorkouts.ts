@@ -9,7 +9,6 @@ import {
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { buildWorkoutChart, type WorkoutChart } from '@/lib/charts/buildWorkoutChart';
 import {
   FIRST_PAGE_CURSOR,
   getHistoryPage,
@@ -21,12 +20,14 @@ import { getLaps } from '@/lib/db/laps';
 import { getWorkoutData } from '@/lib/db/workoutData';
 import { deleteWorkout, getWorkout, renameWorkout } from '@/lib/db/workouts';
 import { groupByMonth, type MonthGroup } from '@/lib/format/dates';
-import type { Lap, Workout } from '@/lib/workout/types';
+import type { Lap, Workout, WorkoutData } from '@/lib/workout/types';
 
 import { queryKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
 
 const HISTORY_PAGE_SIZE = 20;
+/** Long enough for Workout Detail to reuse the points that Summary loaded. */
+const WORKOUT_DATA_GC_TIME_MS = 5000;
 
 function selectMonths({ pages }: InfiniteData<HistoryPage>): MonthGroup<Workout>[] {
   return groupByMonth(pages.flatMap(({ workouts }) => workouts));
@@ -74,15 +75,14 @@ export function useLaps(workoutId: string): UseQueryResult<Lap[]> {
   return useQuery({ queryKey: [...queryKeys.workout(workoutId), 'laps'], queryFn: () => getLaps(database, workoutId) });
 }
 
-/** The only query that reads samples. It caches the downsampled series, never the samples. */
-export function useWorkoutChart(workoutId: string): UseQueryResult<WorkoutChart | null> {
+/** Reads every sample, so the result leaves the cache soon after its screen closes. */
+export function useWorkoutData(workoutId: string): UseQueryResult<WorkoutData | null> {
   const { database } = useRuntime();
   return useQuery({
     queryKey: queryKeys.workoutData(workoutId),
-    queryFn: async () => {
-      const data = await getWorkoutData(database, workoutId);
-      return data && buildWorkoutChart(data);
-    },
+    queryFn: () => getWorkoutData(database, workoutId),
+    gcTime: WORKOUT_DATA_GC_TIME_MS,
+    structuralSharing: false,
   });
 }
 

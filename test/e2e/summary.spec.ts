@@ -74,7 +74,7 @@ test('draws a monitor drop and a pause as gaps', async ({ app, page }) => {
     await app.fastForward(20);
   }
   await finishWorkout(app);
-  const line = page.getByRole('img', { name: /with 2 gaps$/ }).locator('path');
+  const line = page.getByRole('img', { name: /^Heart rate chart.*with 2 gaps$/ }).locator('path');
   await expect(line).toHaveAttribute('d', /^(M[^M]+){3}$/);
 });
 

@@ -1,0 +1,39 @@
+import { expect, test } from './fixtures';
+import { finishWorkout, startWorkout } from './workoutActions';
+
+test('shows the same intervals live and in Summary, uncut by automatic laps', async ({ app, page }) => {
+  await startWorkout(app);
+  await app.fastForward(100);
+  const speedTile = page.getByRole('group', { name: /^Speed/ });
+  const initialBox = await speedTile.boundingBox();
+  await app.pressButton('Lap');
+  await app.fastForward(400);
+  for (const text of ['Interval 2 · 1.20 km · 6:40', 'Last 1:40', 'Lap 3 · 2:47']) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  expect(await speedTile.boundingBox()).toEqual(initialBox);
+  await app.pressButton('Lap');
+  await app.fastForward(50);
+  await expect(page.getByText('Last 6:40')).toBeVisible();
+
+  await finishWorkout(app);
+  await expect(page.getByRole('group', { name: /^Lap \d/ })).toHaveCount(4);
+  await page.getByRole('radio', { name: 'Intervals' }).click();
+  await expect(page.getByRole('group', { name: /^Interval \d/ })).toHaveCount(3);
+  await expect(page.getByRole('group', { name: 'Interval 2, 1.20 kilometres, 6 minutes 40 seconds' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Splits' }).click();
+  await expect(page.getByRole('group', { name: 'Split 1, 1.00 kilometres, 5 minutes 33 seconds' })).toBeVisible();
+});
+
+test('offers splits only when they differ from the laps', async ({ app, page }) => {
+  const path = `/workouts/${await app.insertWorkout()}`;
+  await app.launchApp(path);
+  await expect(page.getByRole('img', { name: 'Pace chart' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Splits' })).toHaveCount(0);
+
+  await page.evaluate(() => simulator.runtime.settings.saveState({ units: 'mi' }));
+  await page.getByRole('radio', { name: 'Splits' }).click();
+  await expect(page.getByText('Per mile')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Split 2, 1.00 miles' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Intervals' })).toHaveCount(0);
+});
