@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { CorrectionSection } from '@/components/corrections/CorrectionSection';
 import { ExportSection } from '@/components/export/ExportSection';
 import { formatWorkoutStats } from '@/components/history/formatWorkoutStats';
+import { NewBestEfforts } from '@/components/progress/NewBestEfforts';
 import { Card } from '@/components/ui/card';
 import { StatGrid } from '@/components/ui/stat';
 import { useUnits } from '@/lib/hooks/useRuntime';
@@ -20,6 +22,8 @@ export function WorkoutBody({ workout, laps }: { workout: Workout; laps: Lap[] }
       <Card>
         <StatGrid size="large" stats={Object.values(stats)} />
       </Card>
+      <NewBestEfforts workout={workout} />
+      <CorrectionSection workout={workout} />
       <ChartCard workout={workout} />
       <ZoneTimeCard workout={workout} />
       <LapsCard workout={workout} laps={laps} />
