@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Units } from '@/lib/format/units';
-import type { HapticPattern, SystemService, SystemState } from '@/lib/services/SystemService';
+import type { HapticPattern, Orientation, SystemService, SystemState } from '@/lib/services/SystemService';
 
 /** Records the system calls that the app makes. */
 export class FakeSystem implements SystemService {
@@ -12,6 +12,7 @@ export class FakeSystem implements SystemService {
     isReducedMotionEnabled: false,
     isScreenReaderEnabled: false,
   }));
+  readonly orientationLock = createStore<Orientation | null>(() => null);
   readonly haptics: HapticPattern[] = [];
   readonly announcements: string[] = [];
   localeUnits: Units = 'km';
@@ -32,6 +33,10 @@ export class FakeSystem implements SystemService {
 
   playHaptic(pattern: HapticPattern): void {
     this.haptics.push(pattern);
+  }
+
+  lockOrientation(orientation: Orientation | null): void {
+    this.orientationLock.setState(orientation);
   }
 
   setKeepAwake(isEnabled: boolean): void {

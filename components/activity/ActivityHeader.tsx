@@ -9,6 +9,7 @@ import { TvButton } from '@/components/tv/TvButton';
 import { IconButton } from '@/components/ui/button';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
+import { RotateButton } from './RotateButton';
 import type { LayoutSelection } from './useLayoutSelection';
 
 interface ActivityHeaderProps {
@@ -24,8 +25,9 @@ export function ActivityHeader({ selection, textScale, children }: ActivityHeade
   return (
     <View className={mergeClasses('flex-row items-center px-1', !children && 'min-h-[60px] border-b border-border')}>
       <BackButton label="Minimise workout" icon={ChevronDown} />
+      <RotateButton isLandscape={Boolean(children)} />
       {children && <View className="flex-1 py-1 pr-2">{children}</View>}
-      <View className={mergeClasses('flex-row items-center justify-center', children ? 'max-w-[30%]' : 'flex-1 pl-12')}>
+      <View className={mergeClasses('flex-row items-center justify-center', children ? 'max-w-[30%]' : 'flex-1')}>
         <View className="shrink py-1" style={{ minWidth: fontSize * 4.5 }}>
           <SizedText
             role="heading"

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, use, useState } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppRoot } from '@/components/shell/AppRoot';
 import { Button, IconButton } from '@/components/ui/button';
@@ -38,6 +39,7 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
   const { width, height } = useWindowDimensions();
   const [isLandscape, setIsLandscape] = useState(false);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const orientationLock = useStore(simulator.services.system.orientationLock);
   if (!use(tabLock)) {
     return (
       <View role="main" className="flex-1 bg-background">
@@ -51,7 +53,11 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
   }
 
   const isWide = width >= MIN_WIDE_WINDOW_SIZE.width && height >= MIN_WIDE_WINDOW_SIZE.height;
-  const phoneSize = isLandscape ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
+  const isWindowLandscape = width > height;
+  // A browser cannot turn its window, so at phone size the app turns inside it.
+  const isTurned = orientationLock !== null && (orientationLock === 'landscape') !== isWindowLandscape;
+  const turnedStyle = { width: height, height: width, transform: [{ rotate: '90deg' }] };
+  const phoneSize = (orientationLock ? orientationLock === 'landscape' : isLandscape) ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
   const frameStyle = {
     maxWidth: phoneSize.width + 2 * BEZEL_PX,
     maxHeight: phoneSize.height + 2 * BEZEL_PX,
@@ -71,7 +77,7 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
           className={
             isWide ? 'h-full w-full overflow-hidden rounded-[32px] border-black ring-1 ring-input' : 'h-full w-full'
           }
-          style={isWide ? frameStyle : undefined}
+          style={isWide ? frameStyle : isTurned && turnedStyle}
         >
           <AppRoot runtime={simulator.runtime} />
         </View>

@@ -11,6 +11,8 @@ export interface SystemState {
   isScreenReaderEnabled: boolean;
 }
 
+export type Orientation = 'portrait' | 'landscape';
+
 export type HapticPattern = 'lap' | 'finish';
 
 /** System calls that a browser or a test lacks. None of the `void` methods throws. */
@@ -20,6 +22,8 @@ export interface SystemService {
   getLocaleUnits(): Units;
   openSettings(): void;
   playHaptic(pattern: HapticPattern): void;
+  /** Null follows the phone's own rotation again. */
+  lockOrientation(orientation: Orientation | null): void;
   setKeepAwake(isEnabled: boolean): void;
   /** Speaks `message` through the screen reader, if one is on. */
   announceMessage(message: string): void;

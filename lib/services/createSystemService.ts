@@ -3,6 +3,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { lockAsync, OrientationLock } from 'expo-screen-orientation';
 import { AccessibilityInfo, Appearance, AppState, Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,6 +11,7 @@ import type { SystemService, SystemState } from './SystemService';
 import type { ReadonlyStore } from './types';
 
 const KEEP_AWAKE_TAG = 'workout';
+const ORIENTATION_LOCKS = { portrait: OrientationLock.PORTRAIT_UP, landscape: OrientationLock.LANDSCAPE };
 
 function logFailure(error: unknown): void {
   console.warn('System call failed', error);
@@ -54,6 +56,9 @@ export function createSystemService(): SystemService {
           ? Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy)
           : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       feedback.catch(logFailure);
+    },
+    lockOrientation(orientation) {
+      lockAsync(orientation ? ORIENTATION_LOCKS[orientation] : OrientationLock.DEFAULT).catch(logFailure);
     },
     setKeepAwake(isEnabled) {
       // Android ignores a tag that is already active, so a recreated activity's window would never get the flag.
