@@ -10,7 +10,7 @@ import type { ZoneConfig } from '@/lib/workout/zones';
 export interface LiveWorkout extends LiveLaps {
   id: string;
   state: Exclude<WorkoutState, 'completed'>;
-  /** `idle`: nothing moved for 30 minutes. That pause ends by itself unless `areDevicesReleased`. */
+  /** `idle`: nothing moved for 30 minutes. No pause ends by itself once `areDevicesReleased`. */
   pauseReason: PauseReason | null;
   /** True after 4 hours of pause: the devices and the background service are no longer held for this workout. */
   areDevicesReleased: boolean;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { ProRow } from '@/components/billing/ProGate';
-import { ListRow, ListSection } from '@/components/ui/list';
+import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { resolveSettings } from '@/lib/billing/resolveSettings';
 import { formatHeartRate, joinQuantity } from '@/lib/format/quantities';
@@ -30,7 +30,10 @@ const UNIT_OPTIONS = [
 ] as const;
 
 export function WorkoutSection(): ReactElement {
-  const { units, maxHr, zoneBounds, lapDistanceM } = resolveSettings(useStore(useRuntime().settings), useTier());
+  const { units, maxHr, zoneBounds, lapDistanceM, pausesWithBelt } = resolveSettings(
+    useStore(useRuntime().settings),
+    useTier(),
+  );
   const saveSettings = useSaveSettings();
   const [editedField, setEditedField] = useState<'maxHr' | 'lapDistanceM' | null>(null);
   const formatInput = (distanceM: number): string => formatLapDistanceInput(distanceM, units);
@@ -60,6 +63,12 @@ export function WorkoutSection(): ReactElement {
         label="Lap distance"
         value={formatLapDistance(lapDistanceM)}
         onPress={() => setEditedField('lapDistanceM')}
+      />
+      <SwitchRow
+        label="Pause with the belt"
+        description="Pauses when the belt stops, and resumes when it moves."
+        isOn={pausesWithBelt}
+        onChange={(isOn) => saveSettings({ pausesWithBelt: isOn })}
       />
       {editedField === 'maxHr' && (
         <NumberDialog

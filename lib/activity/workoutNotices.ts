@@ -32,6 +32,7 @@ export function selectNoticeSource(workout: LiveWorkout): NoticeSource {
 
 function describePause({ pauseReason, areDevicesReleased }: NoticeSource): string {
   if (areDevicesReleased) return 'Tap Resume to carry on, or finish';
+  if (pauseReason === 'belt') return 'Belt stopped · resumes when it moves';
   return pauseReason === 'idle' ? 'Idle for 30 minutes · resumes when you move' : 'Timer stopped';
 }
 

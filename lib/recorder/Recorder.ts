@@ -72,8 +72,9 @@ export class Recorder {
         case 'heartRate':
           return this.sensors.setHeartRate(event.kind, event.hr, nowMs);
         case 'treadmillRecord':
-          if (recording) recording.applyTreadmillRecord(event.reading, nowMs);
-          else this.sensors.treadmill.applyRecord(event.reading, nowMs);
+          if (!recording) return this.sensors.treadmill.applyRecord(event.reading, nowMs);
+          recording.pausesWithBelt = this.core.settings.getState().pausesWithBelt;
+          return recording.applyTreadmillRecord(event.reading, nowMs);
       }
     });
   }

@@ -17,6 +17,7 @@ export type CompletionHook = (transaction: Database, workoutId: string) => Promi
 export class RecordingWriter {
   hasError = false;
   private lastAttemptSec: number;
+  private wasPausedAtLastAttempt = false;
   /** A write that has not begun will take in all later samples, so a slow database builds no backlog. */
   private isWriteQueued = false;
 
@@ -32,10 +33,11 @@ export class RecordingWriter {
 
   isWriteDue(): boolean {
     const { samples, state } = this.recording;
+    const hasPauseChanged = (state.pause !== null) !== this.wasPausedAtLastAttempt;
+    const hasUnwrittenData = this.hasError || samples.length > this.committedCount;
     return (
       !this.isWriteQueued &&
-      state.t - this.lastAttemptSec >= WRITE_INTERVAL_SEC &&
-      (this.hasError || samples.length > this.committedCount)
+      (hasPauseChanged || (hasUnwrittenData && state.t - this.lastAttemptSec >= WRITE_INTERVAL_SEC))
     );
   }
 
@@ -74,6 +76,7 @@ export class RecordingWriter {
 
   private async runTransaction<Result>(task: (transaction: Database) => Promise<Result>): Promise<Result> {
     this.lastAttemptSec = this.recording.state.t;
+    this.wasPausedAtLastAttempt = this.recording.state.pause !== null;
     this.isWriteQueued = true;
     try {
       const result = await this.database.runTransaction((transaction) => {

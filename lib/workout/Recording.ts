@@ -9,7 +9,8 @@ import type { Sample, Workout, WorkoutState } from './types';
 const IDLE_TIMEOUT_SEC = 30 * 60;
 const RELEASE_TIMEOUT_SEC = 4 * 3600;
 
-export type PauseReason = 'manual' | 'idle';
+/** `idle` and `belt` end by themselves when the belt moves. */
+export type PauseReason = 'manual' | 'idle' | 'belt';
 
 /** What a recording holds besides its samples, ranges and lap marks. It is stored as JSON with each write. */
 export interface RecordingState {
@@ -48,6 +49,10 @@ function roundToScale(value: number | null, scale: number): number | null {
  */
 export class Recording {
   track: Track;
+  /** The setting "Pause with the belt". */
+  pausesWithBelt = false;
+  /** After a Resume, a belt that is still stopped must move before it can pause the workout again. */
+  private canBeltPause = true;
 
   constructor(
     private readonly workout: Workout,
@@ -111,28 +116,39 @@ export class Recording {
   applyTreadmillRecord(reading: TreadmillReading, nowMs: number): void {
     const { state } = this;
     const { treadmill } = this.sensors;
-    if (this.isSampling()) this.creditUnobservedRun(treadmill.findUnobservedRunEndMs(reading, nowMs));
-    const canEndIdlePause = state.pause !== null && this.isSampling() && !treadmill.isAwaitingElapsed(reading, nowMs);
-    if (canEndIdlePause) treadmill.rebaseCounters(nowMs);
+    if (state.pause?.reason === 'manual' || this.areDevicesReleased()) {
+      return skipIncrement(state.odometer, treadmill.applyRecord(reading, nowMs));
+    }
+    const hasRunOn = this.creditUnobservedRun(treadmill.findUnobservedRunEndMs(reading, nowMs));
+    // After this long, what the counters gained unobserved may be someone else's run.
+    const isLongPause = !hasRunOn && state.pause !== null && state.t - state.pause.startSec >= IDLE_TIMEOUT_SEC;
+    const canResume = !(isLongPause && treadmill.isAwaitingElapsed(reading, nowMs));
+    if (isLongPause && canResume) treadmill.rebaseCounters(nowMs);
     const increment = treadmill.applyRecord(reading, nowMs);
-    if (canEndIdlePause && treadmill.values.getValue('speedMps', nowMs)) this.resumeTimer(nowMs);
-    if (state.pause) return skipIncrement(state.odometer, increment);
+    const speedMps = treadmill.values.getValue('speedMps', nowMs);
+    // A moving belt's current second is sampled when it ends.
+    if (state.pause?.reason === 'belt' && !isLongPause)
+      this.sampleUnobservedRun(increment.unobservedRunSec - (speedMps ? 1 : 0));
+    if (speedMps && canResume) this.endPause();
+    if (state.pause && isLongPause) return skipIncrement(state.odometer, increment);
 
     const addedM = creditIncrement(state.odometer, reading, increment);
     state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise > 0;
     if (addedM > 0) this.markBeltActive(state.t + 1);
+    if (speedMps) this.canBeltPause = true;
+    if (speedMps === 0 && this.pausesWithBelt && this.canBeltPause)
+      state.pause ??= { reason: 'belt', startSec: state.t };
   }
 
   pauseTimer(): void {
-    this.state.pause ??= { reason: 'manual', startSec: this.state.t };
+    const { pause, t } = this.state;
+    if (pause?.reason !== 'idle') this.state.pause = { reason: 'manual', startSec: pause?.startSec ?? t };
   }
 
   resumeTimer(nowMs: number): void {
-    const { state } = this;
-    if (!state.pause) return;
-    this.workout.idleRanges = this.getWorkout().idleRanges;
-    state.pause = null;
-    if (state.lastActiveSec !== null) state.lastActiveSec = state.t + 1;
+    if (!this.state.pause) return;
+    this.endPause();
+    this.canBeltPause = false;
     this.sensors.treadmill.rebaseCounters(nowMs);
   }
 
@@ -157,6 +173,14 @@ export class Recording {
 
   private convertToSec(timeMs: number): number {
     return Math.floor((timeMs - this.startMs) / 1000);
+  }
+
+  private endPause(): void {
+    const { state } = this;
+    if (!state.pause) return;
+    this.workout.idleRanges = this.getWorkout().idleRanges;
+    state.pause = null;
+    if (state.lastActiveSec !== null) state.lastActiveSec = state.t + 1;
   }
 
   private isSampling(): boolean {
@@ -213,13 +237,24 @@ export class Recording {
     this.state.lastActiveSec = Math.max(this.state.lastActiveSec ?? 0, t);
   }
 
-  /** A belt that ran on through a silence was not idle: the silence was only a drop. */
-  private creditUnobservedRun(runEndMs: number | null): void {
-    if (runEndMs === null) return;
+  /** A belt that ran on through a silence was not idle: the silence was only a drop. Returns whether it was. */
+  private creditUnobservedRun(runEndMs: number | null): boolean {
+    if (runEndMs === null) return false;
     const runEndSec = this.convertToSec(runEndMs);
-    if (runEndSec < 1 || this.state.t - runEndSec >= IDLE_TIMEOUT_SEC) return;
+    if (runEndSec < 1 || this.state.t - runEndSec >= IDLE_TIMEOUT_SEC) return false;
     this.markBeltActive(runEndSec);
-    if (this.state.pause) this.setIdlePause(null);
+    if (this.state.pause?.reason === 'idle') this.setIdlePause(null);
+    return true;
+  }
+
+  /** The belt ran during a drop within a belt pause: those seconds count, as the latest ones. */
+  private sampleUnobservedRun(durationSec: number): void {
+    const { pause, t: endSec } = this.state;
+    if (!pause || durationSec <= 0) return;
+    const noSensors = new Sensors();
+    for (let t = Math.max(pause.startSec, endSec - durationSec) + 1; t <= endSec; t += 1)
+      this.appendSample(this.createSample(t, noSensors, true));
+    pause.startSec = endSec;
   }
 
   /** Starts or cancels an idle pause as of its start, which changes the samples that count. */

@@ -38,6 +38,8 @@ export interface TreadmillIncrement {
   /** Speed × Δt since the previous speed, or 0 where it cannot be trusted. */
   integratedM: number;
   isDistanceAbsent: boolean;
+  /** How long the belt ran in the silence that this record ends: by the elapsed time, else by distance and speed. */
+  unobservedRunSec: number;
 }
 
 /** Follows one treadmill's records, with or without a workout, and turns them into current values and increments. */
@@ -117,6 +119,9 @@ export class TreadmillSensor {
   }
 
   applyRecord(reading: TreadmillReading, nowMs: number): TreadmillIncrement {
+    const previousElapsed = this.counters.elapsed;
+    const wasDistanceExpired = this.values.getValue('distanceM', nowMs) === null;
+    const wasElapsedExpired = this.values.getValue('elapsedSec', nowMs) === null;
     if (nowMs - this.lastRecordMs > VALUE_EXPIRY_MS) this.streamStartMs = nowMs;
     this.lastRecordMs = nowMs;
     const isElapsedReset = this.updateElapsed(reading, nowMs);
@@ -150,7 +155,13 @@ export class TreadmillSensor {
       canIntegrate && previousSpeed && speedMps != null
         ? (((previousSpeed.value + speedMps) / 2) * (nowMs - previousSpeed.timeMs)) / 1000
         : 0;
-    return { distanceRiseM, kcalRise, integratedM, isDistanceAbsent };
+    const elapsedRiseSec =
+      wasElapsedExpired && reading.elapsedSec
+        ? Math.abs(reading.elapsedSec - (isElapsedReset ? 0 : (previousElapsed?.value ?? 0)))
+        : 0;
+    const unobservedRunSec =
+      elapsedRiseSec || (wasDistanceExpired && distanceRiseM > 0 ? Math.round(distanceRiseM / (speedMps ?? 0)) : 0);
+    return { distanceRiseM, kcalRise, integratedM, isDistanceAbsent, unobservedRunSec };
   }
 
   /** Returns true when the elapsed time shows that the console was reset. */

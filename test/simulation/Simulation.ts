@@ -98,7 +98,7 @@ export class Simulation {
         `a kill lost ${lostSeconds.size} s`,
       );
       model.assertCommittedSamples(samples);
-      model.revertToWrite(checkpoint.monotonicMs, workout.state === 'paused');
+      model.revertToWrite(checkpoint.monotonicMs, checkpoint.recording.pause?.reason === 'manual');
     } else if (model) {
       this.unfinishedWorkout = null;
       // Either Finish was committed, or not even the first write was.

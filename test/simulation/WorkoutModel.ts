@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { findTimerRanges } from '@/lib/workout/track';
-import type { Sample, WorkoutData } from '@/lib/workout/types';
+import type { Sample, TimeRange, WorkoutData } from '@/lib/workout/types';
 
 import { KCAL_PER_METER, MAX_SPEED_MPS, type TreadmillProfile } from './FaultyTreadmill';
 
@@ -36,6 +36,8 @@ export class WorkoutModel {
   constructor(
     readonly id: string,
     readonly startMs: number,
+    /** The model does not decide belt pauses: they may omit samples, and must change no total. */
+    private readonly pausesWithBelt: boolean,
   ) {
     this.timerChanges = [{ timeMs: startMs, isRunning: true }];
   }
@@ -74,6 +76,7 @@ export class WorkoutModel {
     const storedSeconds = new Set(samples.map(({ t }) => t));
     const lastDeliveryMs = this.getExactDeliveries().at(-1)?.timeMs ?? 0;
     this.timerChanges.forEach(({ timeMs, isRunning }, index) => {
+      if (isRunning && this.pausesWithBelt) return;
       const endSec = (Math.min(this.timerChanges[index + 1]?.timeMs ?? Infinity, lastDeliveryMs) - this.startMs) / 1000;
       for (let t = Math.floor((timeMs - this.startMs) / 1000) + 2; t <= endSec; t += 1) {
         assert.equal(storedSeconds.has(t), isRunning, `sample t=${t} contradicts isRunning=${isRunning}`);
@@ -84,7 +87,11 @@ export class WorkoutModel {
   assertTotals({ workout, points }: WorkoutData, profile: TreadmillProfile, beltStates: BeltState[]): void {
     let maxM = 0;
     let maxKcal = 0;
-    for (const { startSec, endSec } of findTimerRanges(points)) {
+    // An idle pause reaches back to the last movement that the app saw, which a drop may put before the silence.
+    const silenceSec = (this.exactUntilMs - this.startMs) / 1000;
+    const idleRanges = workout.idleRanges.map(({ startSec }) => ({ startSec, endSec: Math.max(startSec, silenceSec) }));
+    const ranges = this.pausesWithBelt ? this.listRunningRanges() : [...findTimerRanges(points), ...idleRanges];
+    for (const { startSec, endSec } of ranges) {
       // The baseline of a range may come from a packet up to 5 s before it.
       const firstIndex = beltStates.findLastIndex(({ timeMs }) => timeMs <= this.startMs + startSec * 1000 - EXPIRY_MS);
       const states = beltStates
@@ -109,6 +116,13 @@ export class WorkoutModel {
     );
   }
 
+  private listRunningRanges(): TimeRange[] {
+    const changesSec = this.timerChanges.map(({ timeMs }) => (timeMs - this.startMs) / 1000);
+    return changesSec
+      .map((startSec, index) => ({ startSec, endSec: changesSec[index + 1] ?? Infinity }))
+      .filter((_, index) => this.timerChanges[index].isRunning);
+  }
+
   private getExactDeliveries(): Delivery[] {
     return this.deliveries.filter(({ timeMs }) => timeMs < this.exactUntilMs);
   }
@@ -127,8 +141,9 @@ export class WorkoutModel {
       const isReset = previous !== undefined && previous.resetCount !== delivery.resetCount;
       const isContinuous =
         previous?.connectionCount === delivery.connectionCount && delivery.timeMs - previous.timeMs <= EXPIRY_MS;
-      // After a reset whose zero no packet showed, the counter may look like a dip until the next reset.
-      if (isReset) hasUnseenReset = delivery.speedMps > 0 && !(hasElapsedTime && isContinuous);
+      // Unless packets show the counter restart from 0, it may look like a dip or a pause until the next reset.
+      const isRestart = isReset || (whenStopped === 'resets' && previous?.speedMps === 0);
+      if (isRestart) hasUnseenReset = delivery.speedMps > 0 && !(isContinuous && (hasElapsedTime || !isReset));
       const isLinked =
         counters === 'working' ? !isReset && !hasUnseenReset : isContinuous && previous?.speedMps === delivery.speedMps;
       if (previous && isLinked && timer?.isRunning && timer === previous.timer)

@@ -26,7 +26,11 @@ function tapStart(simulation: Simulation): void {
   leaveSummary(simulation);
   const workoutId = startWorkout(runtime) === 'started' && runtime.live.getState().workout?.id;
   if (!workoutId) return;
-  simulation.unfinishedWorkout = new WorkoutModel(workoutId, clock.monotonicMs);
+  simulation.unfinishedWorkout = new WorkoutModel(
+    workoutId,
+    clock.monotonicMs,
+    runtime.settings.getState().pausesWithBelt,
+  );
   simulation.workouts.set(workoutId, simulation.unfinishedWorkout);
 }
 

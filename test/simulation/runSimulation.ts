@@ -28,6 +28,7 @@ export async function runSimulation(seed: number): Promise<void> {
   phone.services.bluetooth.platform = random.drawElement(['ios', 'android']);
   await phone.services.health.requestPermission();
   await phone.runtime.exportQueue.connectSocial();
+  await phone.runtime.settings.saveState({ pausesWithBelt: random.drawBoolean(0.2) });
   const simulation = new Simulation(phone, random);
   try {
     await runSteps(simulation);
