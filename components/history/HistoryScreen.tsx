@@ -1,71 +1,69 @@
-import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
-import type { ReactElement } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { ExportAllButton } from '@/components/export/ExportAllButton';
-import { CONTENT_WIDTH_CLASSES, Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/button';
-import { ErrorMessage, LoadingMessage, StateMessage } from '@/components/ui/state-message';
-import { useHistory, useRefreshWorkouts } from '@/lib/hooks/useWorkouts';
+import { CalendarView } from '@/components/progress/CalendarView';
+import { TrendsView } from '@/components/progress/TrendsView';
+import { CONTENT_WIDTH_CLASSES, Screen, ScrollContent } from '@/components/shell/Screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useRecordedDayRange, useTodayMs } from '@/lib/hooks/useProgress';
 
-import { WorkoutList } from './WorkoutList';
+import { EmptyHistory, QueryStatus } from './HistoryStates';
+import { WorkoutsView } from './WorkoutsView';
+
+const VIEW_OPTIONS = [
+  { value: 'workouts', label: 'Workouts' },
+  { value: 'calendar', label: 'Calendar' },
+  { value: 'trends', label: 'Trends' },
+] as const;
+
+const PROGRESS_VIEWS = {
+  calendar: {
+    Content: CalendarView,
+    emptyState: {
+      icon: CalendarDays,
+      title: 'Your calendar is empty',
+      description: 'Finish a workout and its day will be marked here.',
+    },
+  },
+  trends: {
+    Content: TrendsView,
+    emptyState: {
+      icon: ChartColumn,
+      title: 'No trends yet',
+      description: 'Finish a workout to see your weekly totals and best efforts.',
+    },
+  },
+};
+
+function ProgressView({ viewName }: { viewName: keyof typeof PROGRESS_VIEWS }): ReactElement {
+  const { Content, emptyState } = PROGRESS_VIEWS[viewName];
+  const query = useRecordedDayRange();
+  const todayMs = useTodayMs();
+  if (!query.isSuccess) return <QueryStatus query={query} />;
+  if (!query.data) return <EmptyHistory {...emptyState} />;
+  return (
+    <Content
+      firstDayMs={Math.min(query.data.firstDayMs, todayMs)}
+      lastDayMs={Math.max(query.data.lastDayMs, todayMs)}
+    />
+  );
+}
 
 export function HistoryScreen(): ReactElement {
-  const {
-    data: months = [],
-    isPending,
-    isError,
-    isRefetching,
-    isFetchNextPageError,
-    hasNextPage,
-    fetchNextPage,
-  } = useHistory();
-  const refreshWorkouts = useRefreshWorkouts();
-
-  async function loadNextPage(): Promise<void> {
-    if (!hasNextPage) return;
-    // The first call only joins the refetch, whose cancellation would leave deleted workouts on the loaded pages.
-    if (isRefetching) await fetchNextPage({ cancelRefetch: false });
-    await fetchNextPage({ cancelRefetch: false });
-  }
-
-  function renderStatus(): ReactElement | null {
-    if (isError) {
-      return (
-        <ErrorMessage
-          title="Couldn’t load your workouts"
-          description="Nothing has been changed or deleted."
-          onRetry={isFetchNextPageError ? fetchNextPage : refreshWorkouts}
-        />
-      );
-    }
-    if (isPending || hasNextPage) return <LoadingMessage label="Loading your workouts…" />;
-    if (months.length > 0) return null;
-    return (
-      <StateMessage
-        icon={History}
-        title="No workouts yet"
-        description="Finish a workout and it will be kept here, on this phone."
-      >
-        <Button label="Go to Home" onPress={() => router.navigate('/')} />
-      </StateMessage>
-    );
-  }
-
+  const [viewName, setViewName] = useState<(typeof VIEW_OPTIONS)[number]['value']>('workouts');
   return (
-    <Screen isTab title="History" isScrollable={months.length === 0}>
-      {months.length === 0 ? (
-        renderStatus()
+    <Screen isTab title="History" isScrollable={false}>
+      <View className={`${CONTENT_WIDTH_CLASSES} px-4 pb-1 pt-3`}>
+        <SegmentedControl label="History view" options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
+      </View>
+      {viewName === 'workouts' ? (
+        <WorkoutsView />
       ) : (
-        <View className={`${CONTENT_WIDTH_CLASSES} flex-1`}>
-          <WorkoutList
-            months={months}
-            header={<ExportAllButton />}
-            footer={renderStatus()}
-            onEndReached={loadNextPage}
-          />
-        </View>
+        <ScrollContent key={viewName}>
+          <ProgressView viewName={viewName} />
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -6,12 +6,12 @@ import { SwipeListView } from 'react-native-swipe-list-view';
 import { Icon } from '@/components/ui/icon';
 import { Heading, Text } from '@/components/ui/text';
 import { formatMonth, type MonthGroup } from '@/lib/format/dates';
-import { formatCount, formatDistance, joinQuantity } from '@/lib/format/quantities';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import { useMonthTotals } from '@/lib/hooks/useWorkouts';
 import type { Workout } from '@/lib/workout/types';
 
 import { DeleteWorkoutDialog } from './DeleteWorkoutDialog';
+import { formatMonthTotals } from './formatMonthTotals';
 import { openWorkout, WorkoutCard } from './WorkoutCard';
 
 const SWIPE_DISTANCE_DP = 104;
@@ -29,7 +29,7 @@ function MonthHeading({ monthKey }: { monthKey: string }): ReactElement {
       <Heading className="shrink text-xl font-bold">{formatMonth(monthKey)}</Heading>
       {totals && (
         <Text variant="muted" className="shrink">
-          {`${formatCount(totals.workoutCount, 'workout')} · ${joinQuantity(formatDistance(totals.distanceM, units, 1))}`}
+          {formatMonthTotals(totals, units)}
         </Text>
       )}
     </View>

@@ -6,7 +6,7 @@ import { Wordmark } from '@/components/shell/Wordmark';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 
 import { DeviceChips } from './DeviceChips';
-import { LastWorkout } from './LastWorkout';
+import { RecentWorkouts } from './RecentWorkouts';
 import { RecoveryBanner } from './RecoveryBanner';
 import { StartButton } from './StartButton';
 
@@ -17,7 +17,7 @@ export function HomeScreen(): ReactElement {
       <DeviceChips />
       {recoverableWorkout ? <RecoveryBanner workout={recoverableWorkout} /> : <StartButton />}
       <FreeStartsRow />
-      <LastWorkout />
+      <RecentWorkouts />
     </Screen>
   );
 }

@@ -7,6 +7,18 @@ import { Header, type HeaderProps } from './Header';
 /** Limits the line length in landscape and on tablets. */
 export const CONTENT_WIDTH_CLASSES = 'w-full max-w-[680px] self-center';
 
+export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`${CONTENT_WIDTH_CLASSES} grow gap-4 p-4`}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export interface ScreenProps extends HeaderProps {
   /** False for a screen that brings its own list or fills the display. */
   isScrollable?: boolean;
@@ -27,17 +39,7 @@ export function Screen({ isScrollable = true, isTab, footer, children, ...header
     >
       <Header {...header} />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`${CONTENT_WIDTH_CLASSES} grow gap-4 p-4`}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        {isScrollable ? <ScrollContent>{children}</ScrollContent> : children}
         {footer && (
           <View className="border-t border-border">
             <View className={`${CONTENT_WIDTH_CLASSES} flex-row flex-wrap gap-3 px-4 py-3`}>{footer}</View>

@@ -13,7 +13,7 @@ export interface StoredEffort extends LocalStart {
 export interface BestEfforts {
   /** False while workouts from schema version 1 await the backfill. */
   isComplete: boolean;
-  entries: { label: string; effort: StoredEffort | undefined }[];
+  entries: { label: string; distanceM: number; effort: StoredEffort | undefined }[];
 }
 
 export interface NewBestEffort {
@@ -62,6 +62,7 @@ export async function getBestEfforts(database: Database): Promise<BestEfforts> {
   const entries = await Promise.all(
     EFFORT_DISTANCES.map(async ({ distanceM, label }) => ({
       label,
+      distanceM,
       effort: await getFastestEffort(database, distanceM),
     })),
   );

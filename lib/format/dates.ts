@@ -8,9 +8,26 @@ function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFor
 const DAY_FORMATS = {
   withoutYear: createDateFormat({ weekday: 'long', day: 'numeric', month: 'short' }),
   withYear: createDateFormat({ weekday: 'long', day: 'numeric', month: 'short', year: 'numeric' }),
+  short: createDateFormat({ day: 'numeric', month: 'short' }),
+  shortWithYear: createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' }),
+  weekday: createDateFormat({ weekday: 'long' }),
+  weekdayInitial: createDateFormat({ weekday: 'narrow' }),
 };
 const TIME_FORMAT = createDateFormat({ hour: 'numeric', minute: '2-digit' });
 const MONTH_FORMAT = createDateFormat({ month: 'long', year: 'numeric' });
+
+export function formatDay(wallClockMs: number, dayFormat: keyof typeof DAY_FORMATS): string {
+  return DAY_FORMATS[dayFormat].format(wallClockMs);
+}
+
+/** Such as `28 Dec – 3 Jan 2027`. */
+export function formatDayRange(firstDayMs: number, lastDayMs: number): string {
+  return `${formatDay(firstDayMs, 'short')} – ${formatDay(lastDayMs, 'shortWithYear')}`;
+}
+
+export function getMonthKey(wallClockMs: number): string {
+  return new Date(wallClockMs).toISOString().slice(0, 7);
+}
 
 /** The day and time in the UTC offset of the recording, such as `Tuesday 5 Jan · 18:04`. */
 export function formatStartTime(start: LocalStart, dayFormat: keyof typeof DAY_FORMATS): string {
@@ -27,7 +44,7 @@ export interface MonthGroup<Item> {
 /** Newest month first. After a change of time zone, the items of one month need not be adjacent. */
 export function groupByMonth<Item extends LocalStart>(items: readonly Item[]): MonthGroup<Item>[] {
   const itemsByMonth: Record<string, Item[]> = {};
-  for (const item of items) (itemsByMonth[getWallClockDate(item).toISOString().slice(0, 7)] ??= []).push(item);
+  for (const item of items) (itemsByMonth[getMonthKey(getWallClockDate(item).getTime())] ??= []).push(item);
   return Object.keys(itemsByMonth)
     .sort()
     .reverse()

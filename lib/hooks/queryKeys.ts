@@ -1,8 +1,13 @@
+import type { Periods } from '@/lib/progress/calendar';
+
 /** Everything read from the workout tables sits under `workouts`, so one invalidation refreshes every view. */
 export const queryKeys = {
   workouts: ['workouts'],
   history: ['workouts', 'history'],
   monthTotals: (monthKey: string) => ['workouts', 'monthTotals', monthKey],
+  periodTotals: (periods: Periods) => ['workouts', 'periodTotals', periods],
+  dayWorkouts: (dayMs: number) => ['workouts', 'day', dayMs],
+  recordedDayRange: ['workouts', 'recordedDayRange'],
   bestEfforts: ['workouts', 'bestEfforts'],
   newBestEfforts: (workoutId: string) => ['workouts', 'bestEfforts', workoutId],
   lastWorkout: ['workouts', 'last'],

@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Plan, PlanId, PurchaseResult } from '@/lib/billing/BillingService';
@@ -9,6 +8,7 @@ import type { Tier } from '@/lib/billing/tier';
 import { selectTier } from '@/stores/entitlementStore';
 
 import { queryKeys } from './queryKeys';
+import { useClockValue } from './useClockValue';
 import { useRuntime } from './useRuntime';
 
 export function useTier(): Tier {
@@ -17,11 +17,7 @@ export function useTier(): Tier {
 
 /** `Infinity` on Pro. Follows the clock, so the count resets on Monday at 00:00 while the screen is open. */
 export function useRemainingStarts(): number {
-  const { services, startLog } = useRuntime();
-  const { clock } = services;
-  const subscribeToTicks = useCallback((listener: () => void) => clock.subscribeToTicks(listener), [clock]);
-  const weekKey = useSyncExternalStore(subscribeToTicks, () => getCurrentWeekKey(clock));
-  return countRemainingStarts(useStore(startLog), weekKey, useTier());
+  return countRemainingStarts(useStore(useRuntime().startLog), useClockValue(getCurrentWeekKey), useTier());
 }
 
 export function usePlans(): UseQueryResult<Plan[]> {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { WorkoutCard } from '@/components/history/WorkoutCard';
+import { ThisWeekCard } from '@/components/progress/ThisWeekCard';
 import { ErrorMessage, LoadingMessage } from '@/components/ui/state-message';
 import { Heading } from '@/components/ui/text';
 import { useLiveState } from '@/lib/hooks/useRuntime';
@@ -9,7 +10,7 @@ import { useLastWorkout } from '@/lib/hooks/useWorkouts';
 
 import { FirstWorkoutGuide } from './FirstWorkoutGuide';
 
-export function LastWorkout(): ReactElement | null {
+export function RecentWorkouts(): ReactElement | null {
   const { data: workout, isPending, isError, refetch } = useLastWorkout();
   const hasUnfinishedWorkout = useLiveState((state) => state.workout !== null || state.recoverableWorkout !== null);
   if (isPending) return <LoadingMessage label="Loading your last workout…" />;
@@ -23,9 +24,12 @@ export function LastWorkout(): ReactElement | null {
     );
   if (!workout) return hasUnfinishedWorkout ? null : <FirstWorkoutGuide />;
   return (
-    <View className="gap-3">
-      <Heading>Last workout</Heading>
-      <WorkoutCard workout={workout} />
-    </View>
+    <>
+      <ThisWeekCard />
+      <View className="gap-3">
+        <Heading>Last workout</Heading>
+        <WorkoutCard workout={workout} />
+      </View>
+    </>
   );
 }
