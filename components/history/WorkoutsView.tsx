@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { ExportAllButton } from '@/components/export/ExportAllButton';
 import { CONTENT_WIDTH_CLASSES, ScrollContent } from '@/components/shell/Screen';
 import { useHistory, useRefreshWorkouts } from '@/lib/hooks/useWorkouts';
@@ -50,6 +51,7 @@ export function WorkoutsView(): ReactElement {
         header={
           <View className="gap-3">
             <ExportAllButton />
+            <BackupReminder />
           </View>
         }
         footer={renderStatus()}

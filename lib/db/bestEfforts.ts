@@ -1,8 +1,9 @@
-import { computeBestEfforts, EFFORT_DISTANCES } from '@/lib/workout/bestEfforts';
+import { computeBestEfforts, EFFORT_DISTANCES, removeEstimatedSpeeds } from '@/lib/workout/bestEfforts';
 import type { LocalStart } from '@/lib/workout/localTime';
 import type { Workout, WorkoutData } from '@/lib/workout/types';
 
 import type { Database } from './Database';
+import { getSamples } from './samples';
 import { WORKOUT_KEY_SQL } from './workouts';
 
 export interface StoredEffort extends LocalStart {
@@ -24,12 +25,16 @@ export interface NewBestEffort {
   isCurrent: boolean;
 }
 
+/** The workout's samples must be stored already. */
 export async function replaceBestEfforts(transaction: Database, { workout, points }: WorkoutData): Promise<void> {
+  const measuredPoints = workout.correction?.distanceM
+    ? removeEstimatedSpeeds(points, await getSamples(transaction, workout.id))
+    : points;
   await transaction.runAsync(`DELETE FROM bestEfforts WHERE workoutKey = ${WORKOUT_KEY_SQL}`, [workout.id]);
   await transaction.runAsync(
     `INSERT INTO bestEfforts
      SELECT ${WORKOUT_KEY_SQL}, round(value ->> 'distanceM'), value ->> 'durationSec', ? FROM json_each(?)`,
-    [workout.id, workout.startedAt, JSON.stringify(computeBestEfforts(points))],
+    [workout.id, workout.startedAt, JSON.stringify(computeBestEfforts(measuredPoints))],
   );
 }
 

@@ -1,8 +1,16 @@
 import { generateWorkout } from '@/dev/generateWorkout';
 import { SqlJsDatabase } from '@/dev/phone/SqlJsDatabase';
+import { DAY_MS } from '@/lib/progress/calendar';
 
 import { DatabaseClient } from './DatabaseClient';
-import { FIRST_PAGE_CURSOR, getHistoryPage, getMonthTotals } from './history';
+import {
+  FIRST_PAGE_CURSOR,
+  getDayWorkouts,
+  getHistoryPage,
+  getMonthTotals,
+  getPeriodTotals,
+  getRecordedDayRange,
+} from './history';
 import { saveWorkout } from './workouts';
 
 const JANUARY_MS = Date.UTC(2027, 0, 1);
@@ -57,7 +65,35 @@ test('totals each completed workout in the month of its own UTC offset', async (
   expect(await getMonthTotals(database, '2027-02')).toEqual({ workoutCount: 1, distanceM: 8 });
 });
 
+test('assigns workouts to local days, which a change of time zone can put out of order', async () => {
+  const zoneDurationsSec = [0, 1, 2, 3, 4, 5];
+  const database = await createDatabase([
+    {
+      startedAt: JANUARY_MS - HOUR_MS,
+      utcOffsetSec: 3600,
+      distanceM: 1,
+      hasIncline: true,
+      elevationGainM: 7,
+      zoneDurationsSec,
+    },
+    { startedAt: JANUARY_MS + HOUR_MS, utcOffsetSec: -7200, distanceM: 2 },
+    { startedAt: JANUARY_MS + DAY_MS - 1, distanceM: 4, durationSec: 60, zoneDurationsSec },
+    { startedAt: JANUARY_MS + DAY_MS, state: 'paused', distanceM: 8 },
+  ]);
+  const startMs = JANUARY_MS - DAY_MS;
+  expect(await getPeriodTotals(database, { startMs, periodMs: DAY_MS, periodCount: 3 })).toMatchObject([
+    { startMs, workoutCount: 1, distanceM: 2, elevationGainM: null },
+    { workoutCount: 2, distanceM: 5, durationSec: 60, elevationGainM: 7, zoneDurationsSec: [0, 2, 4, 6, 8, 10] },
+    { workoutCount: 0, distanceM: 0, elevationGainM: 0 },
+  ]);
+  expect(await getDayWorkouts(database, JANUARY_MS)).toMatchObject([{ title: '2' }, { title: '0' }]);
+  expect(await getRecordedDayRange(database)).toEqual({ firstDayMs: startMs, lastDayMs: JANUARY_MS });
+});
+
 test.each([
+  ['getDayWorkouts', (database) => getDayWorkouts(database, JANUARY_MS)],
+  ['getPeriodTotals', (database) => getPeriodTotals(database, { startMs: 0, periodMs: DAY_MS, periodCount: 7 })],
+  ['getRecordedDayRange', getRecordedDayRange],
   ['getHistoryPage', (database) => getHistoryPage(database, FIRST_PAGE_CURSOR, 20)],
   ['getMonthTotals', (database) => getMonthTotals(database, '2027-01')],
 ])('%s searches an index range, with no scan or sort', async (_, runQuery) => {
@@ -66,7 +102,7 @@ test.each([
   await runQuery(database);
   const [sql, parameters] = spy.mock.calls[0];
   const plan = await database.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, parameters);
-  expect(plan.map(({ detail }) => detail)).toEqual([
-    expect.stringMatching(/^SEARCH .* workoutsByStart \(state=\? AND .*startedAt/),
-  ]);
+  const planText = plan.map(({ detail }) => detail).join('\n');
+  expect(planText).toMatch(/SEARCH .* workoutsByStart \(state=\? AND .*startedAt/);
+  expect(planText).not.toMatch(/SCAN|ORDER BY/);
 });

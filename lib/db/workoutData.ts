@@ -29,7 +29,9 @@ export async function insertCompletedWorkout(
   samples: readonly Sample[],
 ): Promise<Workout> {
   const data = deriveWorkoutData(workout, samples);
-  await saveDerivedData(transaction, data);
+  // Samples reference the workout's row, and derived data may read the samples.
+  await saveWorkout(transaction, data.workout);
   await insertSamples(transaction, workout.id, samples);
+  await saveDerivedData(transaction, data);
   return data.workout;
 }

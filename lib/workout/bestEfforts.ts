@@ -1,7 +1,7 @@
 import { METERS_PER_UNIT } from '@/lib/format/units';
 
 import { findTimerRanges, getDistanceAt } from './track';
-import type { TrackPoint } from './types';
+import type { Sample, TrackPoint } from './types';
 
 export const EFFORT_DISTANCES = [
   { distanceM: 1000, label: '1 km' },
@@ -85,7 +85,8 @@ function createStartFinder({ lowerM, upperM }: DistanceBounds, distanceM: number
     const startM = lowerM[endSec] - distanceM + EPSILON_M;
     if (startM < upperM[0]) return -Infinity;
     while (upperM[startSec + 1] <= startM) startSec += 1;
-    return startSec + (startM - upperM[startSec]) / (upperM[startSec + 1] - upperM[startSec]);
+    const isDropNext = upperM[startSec + 1] > lowerM[startSec + 1];
+    return startSec + (isDropNext ? 0 : (startM - upperM[startSec]) / (upperM[startSec + 1] - upperM[startSec]));
   };
 }
 
@@ -106,6 +107,12 @@ function computeShortestDurations(points: readonly TrackPoint[], initialDistance
     }
     return shortestSec;
   });
+}
+
+/** Removes the speeds that a distance correction estimated for seconds in which the treadmill measured no movement. */
+export function removeEstimatedSpeeds(points: readonly TrackPoint[], samples: readonly Sample[]): TrackPoint[] {
+  const measuredSecs = new Set(samples.filter(({ speedMps }) => speedMps).map(({ t }) => t));
+  return points.map((point) => (point.speedMps && !measuredSecs.has(point.t) ? { ...point, speedMps: 0 } : point));
 }
 
 /**
