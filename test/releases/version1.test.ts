@@ -5,6 +5,7 @@ import { encodeTreadmillData } from '@/dev/encodePackets';
 import { createFakePeripheral } from '@/dev/FakeBle';
 import { SimulatedPhone } from '@/dev/phone/SimulatedPhone';
 import { TREADMILL_DATA } from '@/lib/bluetooth/gatt';
+import { getBestEfforts, getNewBestEfforts } from '@/lib/db/bestEfforts';
 import { getLaps } from '@/lib/db/laps';
 import { getWorkoutData } from '@/lib/db/workoutData';
 import { getWorkout } from '@/lib/db/workouts';
@@ -40,6 +41,41 @@ test('resumes its unfinished workout with the distance of the downtime', async (
   recorder.resumeWorkout();
   phone.services.bluetooth.emitPacket('treadmill', TREADMILL_DATA, encodeTreadmillData(release.treadmill));
   expect(await getWorkout(database, await recorder.finishWorkout())).toMatchObject({ durationSec: 32, distanceM: 128 });
+});
+
+describe('best-effort backfill', () => {
+  async function expectCompleteBackfill() {
+    await phone.advanceClock(5000);
+    const { isComplete, entries } = await getBestEfforts(phone.runtime.database);
+    expect(isComplete).toBe(true);
+    expect(entries[0].effort).toMatchObject({ workoutId: release.workouts[0].workout.id, durationSec: 250 });
+  }
+
+  test('runs after launch, waits for a recording to end and marks no new best meanwhile', async () => {
+    const { recorder, database } = phone.runtime;
+    recorder.resumeWorkout();
+    await phone.advanceClock(5000);
+    expect(await getBestEfforts(database)).toMatchObject({ isComplete: false });
+    expect(await getNewBestEfforts(database, release.workouts[0].workout)).toEqual([]);
+    await recorder.finishWorkout();
+    await expectCompleteBackfill();
+  });
+
+  test.each(['INSERT INTO bestEfforts', 'DELETE FROM bestEffortBackfill', 'SELECT * FROM bestEffortBackfill'])(
+    'continues after a kill at %s',
+    async (sqlPrefix) => {
+      phone.database.onStatement = (sql) => {
+        if (!sql.startsWith(sqlPrefix)) return;
+        phone.killApp();
+        throw new Error(`Process killed before ${sqlPrefix}`);
+      };
+      await phone.advanceClock(5000);
+      expect(phone.isAppRunning()).toBe(false);
+      phone.database.onStatement = null;
+      await phone.launchApp();
+      await expectCompleteBackfill();
+    },
+  );
 });
 
 test('sends its pending export and does not repeat its sent one', () => {
