@@ -65,7 +65,7 @@ export function MonthGrid({ days, selectedDayMs, onSelect }: MonthGridProps): Re
   }
 
   return (
-    <View className="-mx-3">
+    <View className="-mx-1">
       <View aria-hidden className="flex-row pb-1">
         {/* The second row of a month has no padding. */}
         {weeks[1].map((day, columnIndex) => (

@@ -33,7 +33,8 @@ export function SegmentedControl<Value>({
           >
             <View
               className={mergeClasses(
-                'min-h-10 min-w-10 justify-center rounded-md px-3',
+                'min-h-10 min-w-10 justify-center rounded-md',
+                options.length > 3 ? 'px-1.5' : 'px-3',
                 isSelected ? 'bg-background' : 'bg-muted',
               )}
             >

@@ -22,6 +22,8 @@ import { TracePlayer } from './TracePlayer';
 const TICK_INTERVAL_MS = 250;
 /** Each yield renders the app. An advance yields every second for this long, and then once in this many seconds. */
 const YIELD_INTERVAL_SEC = 120;
+/** Workouts per transaction. In a browser, a commit costs more than a workout's inserts. */
+const FILL_BATCH_SIZE = 16;
 
 /** Runs the app in a browser, with a treadmill and a monitor that send a packet a second. */
 export class Simulator {
@@ -80,14 +82,15 @@ export class Simulator {
   async fillHistory(onProgress?: (fraction: number) => void): Promise<number> {
     const plan = planTrainingYear({ startedAt: this.clock.epochMs, utcOffsetSec: this.clock.utcOffsetSec });
     let addedCount = 0;
-    for (const [index, options] of plan.entries()) {
+    for (let index = 0; index < plan.length; index += FILL_BATCH_SIZE) {
       onProgress?.(index / plan.length);
-      const { workout, samples } = generateWorkout(options);
-      if (await getWorkout(this.runtime.database, workout.id)) continue;
-      await this.runtime.database.runTransaction((transaction) =>
-        insertCompletedWorkout(transaction, workout, samples),
-      );
-      addedCount += 1;
+      await this.runtime.database.runTransaction(async (transaction) => {
+        for (const { workout, samples } of plan.slice(index, index + FILL_BATCH_SIZE).map(generateWorkout)) {
+          if (await getWorkout(transaction, workout.id)) continue;
+          await insertCompletedWorkout(transaction, workout, samples);
+          addedCount += 1;
+        }
+      });
     }
     await this.runtime.queryClient.invalidateQueries({ queryKey: queryKeys.workouts });
     return addedCount;
