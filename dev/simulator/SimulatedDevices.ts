@@ -78,6 +78,12 @@ export class SimulatedDevices {
       );
     }
     this.observeState(encodeFeatures, (bytes) => bluetooth.emitPacket(TREADMILL.id, FITNESS_MACHINE_FEATURE, bytes));
+    this.store.subscribe((state, previous) => {
+      if (state.treadmillProfile === previous.treadmillProfile) return;
+      // The app determines capabilities once a connection, so another profile needs a new connection.
+      bluetooth.setInRange(TREADMILL.id, false);
+      bluetooth.setInRange(TREADMILL.id, state.isTreadmillInRange);
+    });
     this.observeState(
       (state) => state.bluetoothState,
       (bluetoothState) => bluetooth.setState(bluetoothState),

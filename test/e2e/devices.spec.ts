@@ -45,6 +45,9 @@ test('notes a field that the treadmill does not report', async ({ app, page }) =
   await app.pressButton(/^Home treadmill/);
   await app.fastForward(7);
   await expect(page.getByText('Not reported by this treadmill').locator('..')).toContainText('Incline');
+  await app.setSimulatorState({ treadmillProfile: 'speedOnly' });
+  await app.fastForward(7);
+  await expect(page.getByText('Not reported by this treadmill')).toHaveCount(3);
 });
 
 test('explains a denied permission and Bluetooth being off, and recovers from both', async ({ app, page }) => {
