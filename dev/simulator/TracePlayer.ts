@@ -8,13 +8,7 @@ import type { FakeServices } from '../createFakeServices';
 import type { FakeClock } from '../FakeClock';
 import { iterateSeconds } from './iterateSeconds';
 import type { SimulatorState, TracePlayback } from './simulatorStore';
-import {
-  applyTraceEvent,
-  connectTraceDevices,
-  getTraceDevice,
-  setTracePeripherals,
-  type TraceTarget,
-} from '../trace/applyTraceEvent';
+import { applyTraceEvent, connectTraceDevices, listTraceDevices, type TraceTarget } from '../trace/applyTraceEvent';
 import { assertTraceSize, parseTrace, type TraceEvent } from '../trace/parseTrace';
 
 /** The trace outlives a reload in Cache Storage, because it may exceed the quota of localStorage. */
@@ -72,8 +66,8 @@ export class TracePlayer implements TraceTarget {
     if (runtime.recorder.hasUnfinishedWorkout()) throw new Error('finish the current workout first');
     await (await caches.open(CACHE_NAME)).put(CACHE_KEY, new Response(file));
     const startLog = runtime.startLog.getState();
-    // As in replay, the trace begins with both free starts.
-    await runtime.startLog.saveState({ counts: {} });
+    const { pausesWithBelt } = runtime.settings.getState();
+    await runtime.settings.saveState({ pausesWithBelt: false });
     // An open Activity screen would start a workout as soon as the treadmill connects.
     openTab('/');
     await this.waitForWrites();
@@ -91,6 +85,7 @@ export class TracePlayer implements TraceTarget {
         isSkipping: false,
         preferredDevices: runtime.devices.remembered.getState().devices.filter(({ preferred }) => preferred),
         startLog,
+        pausesWithBelt,
       },
     });
     services.system.state.setState({ isForeground: true });
@@ -155,15 +150,18 @@ export class TracePlayer implements TraceTarget {
     await this.runtime.database.execAsync('SELECT 1');
   }
 
-  private async endPlayback({ preferredDevices, startLog }: TracePlayback): Promise<void> {
+  private async endPlayback({ preferredDevices, startLog, pausesWithBelt }: TracePlayback): Promise<void> {
     const { runtime } = this;
     this.host.store.setState({ playback: null });
     if (!this.isAppRunning()) await this.launchApp();
     await runtime.recorder.finishWorkout();
-    for (const kind of DEVICE_KINDS) await runtime.devices.forgetDevice(getTraceDevice(this, kind));
-    setTracePeripherals(this, this.events, false);
+    for (const device of listTraceDevices(this, this.events)) {
+      await runtime.devices.forgetDevice(device);
+      this.services.bluetooth.setInRange(device.id, false);
+    }
     for (const device of preferredDevices) runtime.devices.connectDevice(device);
     await runtime.startLog.saveState(startLog);
+    await runtime.settings.saveState({ pausesWithBelt });
     openTab('/history');
   }
 }

@@ -16,6 +16,7 @@ export interface TracePlayback {
   /** Restored when the trace ends. */
   preferredDevices: Device[];
   startLog: StartLog;
+  pausesWithBelt: boolean;
 }
 
 /** The world around the phone. It is kept in localStorage, so that it goes on through a reload. */

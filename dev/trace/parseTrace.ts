@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
-const MAX_TRACE_DURATION_MS = 7 * 24 * 3_600_000;
+import { MAX_TRACE_DURATION_MS } from '@/lib/connection-log/formatTrace';
+
 const MAX_TRACE_SIZE_MB = 100;
 
 const tMs = z.number().min(0).max(MAX_TRACE_DURATION_MS, `must be at most ${MAX_TRACE_DURATION_MS} (7 days)`);
 const device = z.enum(['treadmill', 'hr']);
+const deviceIndex = z.int().min(0).optional();
+const flag = z.boolean().optional();
 const hex = z
   .string()
   .transform((text) => text.replace(/[\s:-]/g, ''))
@@ -16,8 +19,10 @@ const characteristic = z
   .pipe(z.enum(['2acd', '2ada', '2a37', '2acc']));
 
 const eventSchema = z.discriminatedUnion('type', [
-  z.object({ tMs, type: z.literal('packet'), device, characteristic, hex }),
-  z.object({ tMs, type: z.enum(['disconnect', 'reconnect']), device }),
+  z.object({ tMs, type: z.literal('packet'), device, deviceIndex, characteristic, hex }),
+  z.object({ tMs, type: z.literal('disconnect'), device, deviceIndex, isIntentional: flag }),
+  z.object({ tMs, type: z.literal('reconnect'), device, deviceIndex, isImmediate: flag }),
+  z.object({ tMs, type: z.literal('settings'), pausesWithBelt: z.boolean() }),
   z.object({ tMs, type: z.enum(['start', 'pause', 'resume', 'lap', 'finish', 'kill', 'relaunch']) }),
 ]);
 
