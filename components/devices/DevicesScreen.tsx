@@ -12,6 +12,7 @@ import { useDeviceScan } from '@/lib/hooks/useDeviceScan';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
 import { BluetoothPrompt } from './BluetoothPrompt';
+import { ConnectionLogButton } from './ConnectionLogButton';
 import { DeviceCard } from './DeviceCard';
 import { SCAN_HELP_TITLE, ScanHelp } from './ScanHelp';
 import { ScanStatus } from './ScanStatus';
@@ -67,6 +68,7 @@ export function DevicesScreen(): ReactElement {
       ) : (
         <BluetoothPrompt state={bluetoothState} />
       )}
+      <ConnectionLogButton />
     </Screen>
   );
 }

@@ -28,6 +28,10 @@ const SECTIONS = [
     body: 'Stillmile makes a backup file only when you tap Back up, and you choose where it goes. It holds your workouts, with their heart rate and the identifiers of the devices that recorded them, your workout screens and your settings. It holds nothing about your subscription, connected services or automatic sync. The file isn’t encrypted, so anyone who has it can read it.',
   },
   {
+    heading: 'Connection log',
+    body: 'While it runs, Stillmile keeps the latest data from your treadmill and heart-rate monitor, to help find faults. The log includes your heart rate, and no dates, device names or addresses. It leaves your phone only when you share it from Devices.',
+  },
+  {
     heading: 'Lock screen and TV',
     body: 'During a workout, your live numbers can appear on the lock screen and on a connected display, where people nearby can see them.',
   },
