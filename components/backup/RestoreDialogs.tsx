@@ -29,7 +29,7 @@ function ResultDialog({ result, onClose }: { result: RestoreResult; onClose: () 
   return (
     <Dialog {...describeRestoreResult(result)} onClose={onClose}>
       {result.layouts.addedCount > 0 && !areLayoutsUnlocked && (
-        <Text variant="muted">Custom screens show with Pro. If you subscribe, tap Restore purchases in Settings.</Text>
+        <Text variant="muted">Custom screens show with Pro. Already subscribed? Tap Restore purchases.</Text>
       )}
       <DialogActions>
         <Button className="grow" variant="outline" label="Done" onPress={onClose} />

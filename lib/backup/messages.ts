@@ -42,7 +42,8 @@ export function describeRestoreResult({ workouts, layouts, settings }: RestoreRe
 } {
   const { addedCount, existingCount, remainingCount } = workouts;
   const lines = [
-    addedCount > 0 ? `Added ${formatCount(addedCount, 'workout')}.` : 'No workouts were added.',
+    addedCount + existingCount + remainingCount === 0 && 'This backup has no workouts.',
+    addedCount > 0 && `Added ${formatCount(addedCount, 'workout')}.`,
     existingCount > 0 && `Skipped ${formatCount(existingCount, 'workout')} already on this phone.`,
     layouts.addedCount > 0 && `Added ${formatCount(layouts.addedCount, 'custom screen')}.`,
     layouts.skippedCount > 0 &&
