@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import type { ChartSeries } from '@/lib/charts/buildWorkoutChart';
@@ -18,13 +18,14 @@ import {
 
 const FILL_OPACITY = 0.24;
 
-interface SeriesPlotProps {
+export interface SeriesPlotProps {
   series: ChartSeries;
   geometry: ChartGeometry;
+  pauseTimesSec: number[];
 }
 
 /** Memoised, so that moving the cursor rebuilds no path. */
-export const SeriesPlot = memo(function SeriesPlot({ series, geometry }: SeriesPlotProps): ReactElement {
+export const SeriesPlot = memo(function SeriesPlot({ series, geometry, pauseTimesSec }: SeriesPlotProps): ReactElement {
   const { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime } = geometry;
   const { segments, bands } = series;
   const palette = usePalette();
@@ -68,6 +69,16 @@ export const SeriesPlot = memo(function SeriesPlot({ series, geometry }: SeriesP
             <Path d={buildAreaPath(segments, scaleTime, scaleValue)} fill={lineColor} fillOpacity={FILL_OPACITY} />
           </>
         )}
+        {pauseTimesSec.map((timerSec) => (
+          <Line
+            key={timerSec}
+            x1={scaleTime(timerSec)}
+            x2={scaleTime(timerSec)}
+            y2="100%"
+            stroke={palette.mutedForeground}
+            strokeDasharray="3 3"
+          />
+        ))}
         <Path
           d={buildLinePath(segments, scaleTime, scaleValue)}
           fill="none"

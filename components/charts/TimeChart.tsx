@@ -6,7 +6,7 @@ import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-ges
 
 import { IconButton } from '@/components/ui/button';
 import { Heading, Text } from '@/components/ui/text';
-import type { ChartSeries, WorkoutChart } from '@/lib/charts/buildWorkoutChart';
+import type { WorkoutChart } from '@/lib/charts/buildWorkoutChart';
 import { type CursorReading, readCursor, stepCursor } from '@/lib/charts/cursor';
 import { computeTimeTicks } from '@/lib/charts/scales';
 import { formatDuration, joinQuantity } from '@/lib/format/quantities';
@@ -21,7 +21,7 @@ import {
   createValueScale,
   LINE_HEIGHT_DP,
 } from './chartGeometry';
-import { SeriesPlot } from './SeriesPlot';
+import { SeriesPlot, type SeriesPlotProps } from './SeriesPlot';
 
 const ACTIVATION_DISTANCE_DP = 6;
 // At a font scale of 1. The cursor's text has its space reserved, so that no plot moves under the finger.
@@ -78,13 +78,11 @@ function CursorControls({ cursor, fontScale, onStep }: CursorControlsProps): Rea
   );
 }
 
-interface SeriesSectionProps {
-  series: ChartSeries;
-  geometry: ChartGeometry;
-  cursor: { t: number; value: number | null } | null;
+interface SeriesSectionProps extends SeriesPlotProps {
+  cursor: { timerSec: number; value: number | null } | null;
 }
 
-function SeriesSection({ series, geometry, cursor }: SeriesSectionProps): ReactElement {
+function SeriesSection({ series, geometry, pauseTimesSec, cursor }: SeriesSectionProps): ReactElement {
   const { valueAxisWidthDp, fontScale, scaleTime } = geometry;
   const palette = usePalette();
   // A tick label at either end of the range extends this far beyond the plot.
@@ -104,11 +102,11 @@ function SeriesSection({ series, geometry, cursor }: SeriesSectionProps): ReactE
         </Text>
       </View>
       <View style={{ marginVertical: labelOverflowDp }}>
-        <SeriesPlot series={series} geometry={geometry} />
+        <SeriesPlot series={series} geometry={geometry} pauseTimesSec={pauseTimesSec} />
         {cursor && (
           <View
             className="absolute inset-y-0 w-px bg-foreground"
-            style={{ left: valueAxisWidthDp + scaleTime(cursor.t) }}
+            style={{ left: valueAxisWidthDp + scaleTime(cursor.timerSec) }}
           >
             {cursor.value !== null && (
               <View
@@ -123,20 +121,14 @@ function SeriesSection({ series, geometry, cursor }: SeriesSectionProps): ReactE
   );
 }
 
-function TimeAxis({
-  chart: { startSec, endSec },
-  geometry,
-}: {
-  chart: WorkoutChart;
-  geometry: ChartGeometry;
-}): ReactElement {
+function TimeAxis({ endSec, geometry }: { endSec: number; geometry: ChartGeometry }): ReactElement {
   const { valueAxisWidthDp, plotWidthDp, fontScale, scaleTime } = geometry;
-  const labelWidthDp = formatDuration(endSec - startSec).value.length * CHARACTER_WIDTH_DP * fontScale;
+  const labelWidthDp = formatDuration(endSec).value.length * CHARACTER_WIDTH_DP * fontScale;
   // The last label may shift left by half its width to stay inside the plot.
   const maxIntervalCount = Math.max(1, plotWidthDp / (labelWidthDp * 1.5));
   return (
     <View aria-hidden className="-mt-2" style={{ marginLeft: valueAxisWidthDp, height: LINE_HEIGHT_DP * fontScale }}>
-      {computeTimeTicks(endSec - startSec, maxIntervalCount).map(({ value, label }) => (
+      {computeTimeTicks(endSec, maxIntervalCount).map(({ value, label }) => (
         <Text
           key={value}
           variant="caption"
@@ -144,7 +136,7 @@ function TimeAxis({
           className="absolute text-center"
           style={{
             width: labelWidthDp,
-            left: Math.min(scaleTime(startSec + value) - labelWidthDp / 2, plotWidthDp - labelWidthDp),
+            left: Math.min(scaleTime(value) - labelWidthDp / 2, plotWidthDp - labelWidthDp),
           }}
         >
           {label}
@@ -167,8 +159,8 @@ export function TimeChart({ chart }: { chart: WorkoutChart }): ReactElement {
   const cursor = cursorSec === null ? null : readCursor(chart, cursorSec, units);
 
   function handleStep(direction: 1 | -1): void {
-    const { t, spoken } = readCursor(chart, stepCursor(chart, cursor?.t ?? null, direction), units);
-    setCursorSec(t);
+    const { timerSec, spoken } = readCursor(chart, stepCursor(chart, cursor?.timerSec ?? null, direction), units);
+    setCursorSec(timerSec);
     system.announceMessage(spoken);
   }
 
@@ -182,10 +174,11 @@ export function TimeChart({ chart }: { chart: WorkoutChart }): ReactElement {
               key={series.field}
               series={series}
               geometry={geometry}
-              cursor={cursor && { t: cursor.t, value: cursor.values[index] }}
+              pauseTimesSec={chart.pauseTimesSec}
+              cursor={cursor && { timerSec: cursor.timerSec, value: cursor.values[index] }}
             />
           ))}
-          <TimeAxis chart={chart} geometry={geometry} />
+          <TimeAxis endSec={chart.points.length} geometry={geometry} />
         </View>
       </GestureDetector>
     </View>

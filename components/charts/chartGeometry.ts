@@ -14,14 +14,14 @@ export interface ChartGeometry {
   valueAxisWidthDp: number;
   plotWidthDp: number;
   fontScale: number;
-  /** Maps `t` to a coordinate in a plot. */
+  /** Maps timer time to a coordinate in a plot. */
   scaleTime: Scale;
-  /** Maps a coordinate in the whole chart to `t`. */
+  /** Maps a coordinate in the whole chart to timer time. */
   findTimeAt: (xDp: number) => number;
 }
 
 export function computeChartGeometry(chart: WorkoutChart, widthDp: number, fontScale: number): ChartGeometry {
-  const { series, startSec, endSec } = chart;
+  const { series, points } = chart;
   const labelLength = Math.max(...series.flatMap(({ ticks }) => ticks.map(({ label }) => label.length)));
   const valueAxisWidthDp = labelLength * CHARACTER_WIDTH_DP * fontScale + LABEL_MARGIN_DP;
   const plotWidthDp = Math.max(0, widthDp - valueAxisWidthDp);
@@ -29,11 +29,11 @@ export function computeChartGeometry(chart: WorkoutChart, widthDp: number, fontS
     valueAxisWidthDp,
     plotWidthDp,
     fontScale,
-    scaleTime: createScale({ min: startSec, max: endSec }, POINT_RADIUS_DP, plotWidthDp - POINT_RADIUS_DP),
+    scaleTime: createScale({ min: 0, max: points.length }, POINT_RADIUS_DP, plotWidthDp - POINT_RADIUS_DP),
     findTimeAt: createScale(
       { min: valueAxisWidthDp + POINT_RADIUS_DP, max: widthDp - POINT_RADIUS_DP },
-      startSec,
-      endSec,
+      0,
+      points.length,
     ),
   };
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
-import type { TimeRange, TrackPoint, WorkoutData } from '@/lib/workout/types';
+import { countLeadingPoints, findTimerRanges } from '@/lib/workout/track';
+import type { TrackPoint, WorkoutData } from '@/lib/workout/types';
 
 import { downsampleSeries, type Segment } from './downsampleSeries';
 import type { Tick } from './scales';
@@ -14,11 +15,17 @@ export interface ChartSeries extends Omit<SeriesDefinition, 'tickValues'> {
   ticks: Tick[];
 }
 
-/** Series that share a time axis, pauses included. Its labels count from `startSec`, which a trim moves. */
-export interface WorkoutChart extends TimeRange {
+/** Series that share an axis of timer time from 0 to `points.length`, the time that totals, laps and trims use. */
+export interface WorkoutChart {
   series: ChartSeries[];
+  /** The timer time of each pause. */
+  pauseTimesSec: number[];
   /** At full resolution, for the cursor. */
   points: readonly TrackPoint[];
+}
+
+function convertToTimerSec(points: readonly TrackPoint[], t: number): number {
+  return countLeadingPoints(points, (point) => point.t <= t);
 }
 
 function buildSeries({ tickValues, ...definition }: SeriesDefinition, points: readonly TrackPoint[]): ChartSeries {
@@ -27,7 +34,7 @@ function buildSeries({ tickValues, ...definition }: SeriesDefinition, points: re
   return {
     ...definition,
     description: definition.description + gapText,
-    segments,
+    segments: segments.map((segment) => segment.map(({ t, value }) => ({ t: convertToTimerSec(points, t), value }))),
     ticks: tickValues.map((value) => ({ value, label: definition.formatValue(value).value })),
   };
 }
@@ -35,8 +42,9 @@ function buildSeries({ tickValues, ...definition }: SeriesDefinition, points: re
 export function buildWorkoutChart(data: WorkoutData, units: Units): WorkoutChart {
   const { points } = data;
   return {
-    startSec: (points.at(0)?.t ?? 1) - 1,
-    endSec: points.at(-1)?.t ?? 0,
+    pauseTimesSec: findTimerRanges(points)
+      .slice(0, -1)
+      .map(({ endSec }) => convertToTimerSec(points, endSec)),
     series: [defineHeartRateSeries(data), definePaceSeries(data, units), defineInclineSeries(data)]
       .filter((definition) => definition !== null)
       .map((definition) => buildSeries(definition, points)),

@@ -94,6 +94,8 @@ export function definePaceSeries({ workout, points }: WorkoutData, units: Units)
   const speedRange = findValueRange(points, 'speedMps');
   if (!speedRange || formatValue(speedRange.max).value === MISSING_VALUE) return null;
   const { max } = speedRange;
+  // A distance entered without a treadmill gives a constant speed that nothing measured.
+  if (workout.correction?.distanceM && workout.treadmillId === null && speedRange.min === max) return null;
   const min = findMinSteadySpeedMps(points) ?? speedRange.min;
   const marginMps = Math.max(MIN_SPEED_MARGIN_MPS, (max - min) * SPEED_MARGIN_FRACTION);
   return {

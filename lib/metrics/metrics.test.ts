@@ -76,4 +76,5 @@ test('shows the current and last interval and the current lap after a lap mark',
     { text: 'Last 12:23', spoken: 'Last interval 12 minutes 23 seconds' },
     { text: 'Lap 4 · 2:14', spoken: 'Lap 4, 2 minutes 14 seconds' },
   ]);
+  expect(formatLastSplits(workout, 'mi').map(({ text }) => text)).toEqual(['Last 12:23', 'Lap 4', 'Mile 8:40']);
 });

@@ -37,7 +37,7 @@ test('moves the cursor with a horizontal drag and with a tap', async ({ app, pag
 
   await dragTouch(page, getPlot(page, 'Pace'), 120, 10);
   for (const text of ['171 bpm', '4:00 /km', '4.0 %'])
-    await expect(page.getByText(text, { exact: true })).toBeVisible();
+    await expect(page.getByRole('main').getByText(text, { exact: true })).toBeVisible();
   await getPlot(page, 'Pace').tap({ position: { x: 100, y: 20 } });
   await expect(getCursor(page)).toHaveAccessibleName(/Heart rate 143 .*, Pace 5 minutes 33 .*, Incline 1.5 percent$/);
 });

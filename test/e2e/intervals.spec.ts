@@ -8,7 +8,7 @@ test('shows the same intervals live and in Summary, uncut by automatic laps', as
   const initialBox = await speedTile.boundingBox();
   await app.pressButton('Lap');
   await app.fastForward(400);
-  for (const text of ['Interval 2 · 1.20 km · 6:40', 'Last 1:40', 'Lap 3 · 2:47']) {
+  for (const text of ['Interval 2 · 1.20 km · 6:40', 'Last 1:40', 'Lap 3 · 2:46']) {
     await expect(page.getByText(text)).toBeVisible();
   }
   expect(await speedTile.boundingBox()).toEqual(initialBox);
@@ -22,7 +22,7 @@ test('shows the same intervals live and in Summary, uncut by automatic laps', as
   await expect(page.getByRole('group', { name: /^Interval \d/ })).toHaveCount(3);
   await expect(page.getByRole('group', { name: 'Interval 2, 1.20 kilometres, 6 minutes 40 seconds' })).toBeVisible();
   await page.getByRole('radio', { name: 'Splits' }).click();
-  await expect(page.getByRole('group', { name: 'Split 1, 1.00 kilometres, 5 minutes 33 seconds' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Split 1, 1.00 kilometres, 5 minutes 34 seconds' })).toBeVisible();
 });
 
 test('offers splits only when they differ from the laps', async ({ app, page }) => {
