@@ -31,6 +31,8 @@ const TRIM_FIELDS = [
 ] as const;
 /** With less room, the trim fields stack. */
 const MIN_TRIM_FIELD_WIDTH_DP = 128;
+/** Text on the way to a valid value, such as `0.` or `1:02:`. Its error waits for Save. */
+const INCOMPLETE_TEXT_PATTERN = /^[0.,]{1,3}$|:$/;
 
 export function CorrectionForm({ workout, samples }: { workout: Workout; samples: Sample[] }): ReactElement {
   const units = useUnits();
@@ -55,8 +57,9 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
   }
 
   function getFieldProps(name: keyof typeof errors): TextInputProps & { error: string | null } {
+    const isIncomplete = INCOMPLETE_TEXT_PATTERN.test(input[`${name}Text`] ?? '');
     return {
-      error: errors[name],
+      error: isIncomplete && !isRejected ? null : errors[name],
       maxLength: 16,
       returnKeyType: 'done',
       selectTextOnFocus: true,
@@ -98,7 +101,6 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
                 {...getFieldProps(name)}
                 label={label}
                 value={input[`${name}Text`]}
-                placeholder="0:00"
                 // No number pad has a colon. Android shows its text keyboard for this type.
                 keyboardType="numbers-and-punctuation"
                 autoCorrect={false}
@@ -122,7 +124,7 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
         {result ? (
           <StatGrid stats={Object.values(formatWorkoutStats(result.preview, units))} />
         ) : (
-          <Text variant="muted">Fix the marked field to see the new totals.</Text>
+          <Text variant="muted">Check the fields above to see the new totals.</Text>
         )}
       </SectionCard>
       <Text variant="muted">The recording is kept, so you can always restore the original.</Text>

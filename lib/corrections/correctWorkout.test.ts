@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { generateWorkout } from '@/dev/generateWorkout';
+import { getBestEfforts } from '@/lib/db/bestEfforts';
 import { getLaps } from '@/lib/db/laps';
 import { getSamples } from '@/lib/db/samples';
 import { getWorkoutData, insertCompletedWorkout } from '@/lib/db/workoutData';
@@ -119,6 +120,19 @@ describe('on a phone', () => {
     await Promise.all([correctWorkout(runtime, id, null), renameWorkout(runtime.database, id, 'Hill run')]);
     await correctWorkout(runtime, id, WALK);
     expect((await getWorkout(database, id)).title).toBe('Hill run');
+  });
+
+  test('best efforts follow the correction and its removal', async () => {
+    const { runtime, database } = driver.phone;
+    const getBestKilometerSec = async () => (await getBestEfforts(database)).entries[0].effort?.durationSec;
+    const { id } = await recordWorkout(400);
+    const recordedSec = await getBestKilometerSec();
+    await correctWorkout(runtime, id, { sport: 'run', keptRange: null, distanceM: 1000 });
+    expect(await getBestKilometerSec()).toBeCloseTo(400);
+    await correctWorkout(runtime, id, { sport: 'run', keptRange: { startSec: 100, endSec: 400 }, distanceM: null });
+    expect(await getBestKilometerSec()).toBeUndefined();
+    await correctWorkout(runtime, id, null);
+    expect(await getBestKilometerSec()).toBeCloseTo(recordedSec);
   });
 
   test('a failed write changes nothing', async () => {

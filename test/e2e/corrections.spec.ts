@@ -118,6 +118,8 @@ test('the form changes nothing until a valid edit is stored', async ({ app, page
   await saveForm(app);
 
   await openForm(app);
+  await getField(page, 'Distance').fill('0.');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await getField(page, 'Distance').fill('5000');
   await app.pressButton('Save correction');
   await expect(page.getByText('Enter at most 15.00 kilometres')).toBeVisible();
