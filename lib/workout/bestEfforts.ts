@@ -90,20 +90,27 @@ function createStartFinder({ lowerM, upperM }: DistanceBounds, distanceM: number
   };
 }
 
+/** The duration without the leading and trailing seconds in which the belt is known to be stopped. */
+function computeActiveSpanSec(points: readonly TrackPoint[]): number {
+  const activePoints = points.filter(({ speedMps }) => speedMps !== 0);
+  return activePoints[activePoints.length - 1].t - activePoints[0].t + 1;
+}
+
 /** The shortest time for each of `EFFORT_DISTANCES`, or Infinity, in `points` that hold no pause. */
 function computeShortestDurations(points: readonly TrackPoint[], initialDistanceM: number): number[] {
   const counterM = [initialDistanceM, ...points.map(({ distanceM }) => distanceM)];
   const speedBounds = computeSpeedBounds(points, counterM);
+  const confirmedM = speedBounds.lowerM[points.length];
   return EFFORT_DISTANCES.map(({ distanceM }) => {
-    const confirmedM = Math.min(distanceM, speedBounds.lowerM[points.length]);
-    if (confirmedM < distanceM * (1 - SPEED_TOLERANCE)) return Infinity;
+    const isCounted = counterM[points.length] - initialDistanceM + EPSILON_M >= distanceM;
+    if (!isCounted || confirmedM < distanceM * (1 - SPEED_TOLERANCE)) return Infinity;
+    // A shortfall within the tolerance is added at the average pace.
+    if (confirmedM + EPSILON_M < distanceM) return (computeActiveSpanSec(points) * distanceM) / confirmedM;
     const findCounterStart = createStartFinder({ lowerM: counterM, upperM: counterM }, distanceM);
-    const findSpeedStart = createStartFinder(speedBounds, confirmedM);
+    const findSpeedStart = createStartFinder(speedBounds, distanceM);
     let shortestSec = Infinity;
     for (let endSec = 1; endSec <= points.length; endSec += 1) {
-      // A shortfall within the tolerance is added at the effort's own pace.
-      const speedDurationSec = ((endSec - findSpeedStart(endSec)) * distanceM) / confirmedM;
-      shortestSec = Math.min(shortestSec, Math.max(speedDurationSec, endSec - findCounterStart(endSec)));
+      shortestSec = Math.min(shortestSec, endSec - Math.min(findSpeedStart(endSec), findCounterStart(endSec)));
     }
     return shortestSec;
   });
