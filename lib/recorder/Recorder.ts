@@ -13,7 +13,7 @@ import { resolveKcal } from '@/lib/workout/totals';
 import type { LiveWorkout } from '@/stores/liveStore';
 
 import { type CompletionHook, RecordingWriter } from './RecordingWriter';
-import { recoverRecording } from './recoverRecording';
+import { recoverRecording, type TimedRecord } from './recoverRecording';
 
 export type StartOptions = Pick<WorkoutParameters, 'sport' | 'createdByTier' | 'lapDistanceM' | 'zones'>;
 
@@ -35,6 +35,8 @@ export class Recorder {
   private readonly sensors = new Sensors();
   private session: Session | null = null;
   private unfinishedWorkout: UnfinishedWorkout | null = null;
+  /** What the unfinished workout's treadmill has sent while the recovery banner shows. */
+  private readonly recordsSinceLaunch: TimedRecord[] = [];
   private pendingFinish: Promise<string> | null = null;
 
   constructor(
@@ -72,6 +74,8 @@ export class Recorder {
         case 'heartRate':
           return this.sensors.setHeartRate(event.kind, event.hr, nowMs);
         case 'treadmillRecord':
+          if (this.unfinishedWorkout?.workout.treadmillId === this.sensors.treadmill.deviceId)
+            this.recordsSinceLaunch.push({ reading: event.reading, timeMs: nowMs });
           if (!recording) return this.sensors.treadmill.applyRecord(event.reading, nowMs);
           recording.pausesWithBelt = this.core.settings.getState().pausesWithBelt;
           return recording.applyTreadmillRecord(event.reading, nowMs);
@@ -102,7 +106,9 @@ export class Recorder {
       return this.applyCommand((recording, nowMs) => recording.resumeTimer(nowMs));
     if (!unfinishedWorkout.checkpoint.recording.usedDevices.includes('treadmill'))
       this.hooks.disconnectDevice('treadmill');
-    this.openSession(recoverRecording(unfinishedWorkout, this.sensors, this.core.services.clock));
+    this.openSession(
+      recoverRecording(unfinishedWorkout, this.recordsSinceLaunch.splice(0), this.sensors, this.core.services.clock),
+    );
   }
 
   markLap(): void {

@@ -163,6 +163,55 @@ test('integrates no stale speed while the elapsed time has been frozen since con
   await expectTotals(driver, { distanceM: 0 });
 });
 
+test('credits a drop that begins while speed is being integrated', async () => {
+  const driver = await startRecording();
+  await driver.runSeconds(50);
+  await driver.runSeconds(20, { distanceM: undefined });
+  await driver.runSeconds(20, null);
+  await driver.runSeconds(10);
+  await expectTotals(driver, { distanceM: 300 });
+});
+
+test('credits the part of a drop that came before a pause', async () => {
+  const driver = await startRecording();
+  await driver.runSeconds(50);
+  await driver.runSeconds(50, null);
+  driver.phone.runtime.recorder.pauseWorkout();
+  await driver.runSeconds(49, null);
+  await driver.runSeconds(5);
+  await expectTotals(driver, { durationSec: 100, distanceM: 300, kcal: 30 });
+});
+
+test.each([[{}], [{ elapsedSec: undefined }]])(
+  'credits a total once when it reads 0 through a pause and a drop, with %p',
+  async (overrides) => {
+    const driver = await startRecording({}, overrides);
+    const { recorder } = driver.phone.runtime;
+    await driver.runSeconds(100, overrides);
+    driver.treadmill.speedMps = 0;
+    recorder.pauseWorkout();
+    await driver.runSeconds(20, null);
+    recorder.resumeWorkout();
+    await driver.runSeconds(60, { ...ZERO_COUNTERS, ...overrides });
+    driver.treadmill.speedMps = 3;
+    await driver.runSeconds(11, overrides);
+    await expectTotals(driver, { distanceM: 330 });
+  },
+);
+
+test('credits nothing for a calorie target that counts down', async () => {
+  const driver = await startRecording({}, { kcal: 0 });
+  for (let kcal = 100; kcal > 85; kcal -= 1) await driver.runSeconds(10, { kcal });
+  await expectTotals(driver, { kcal: 0 });
+});
+
+test('integrates no impossible speed', async () => {
+  const driver = await startRecording({}, SPEED_ONLY);
+  await driver.runSeconds(1, { ...SPEED_ONLY, speedMps: 150 });
+  await driver.runSeconds(11, SPEED_ONLY);
+  await expectTotals(driver, { distanceM: 30 });
+});
+
 test('takes a new baseline on a change of treadmill', async () => {
   const driver = await startRecording();
   await driver.runSeconds(50);

@@ -46,6 +46,32 @@ test('counts a long drop when the same run ended shortly before the treadmill re
   expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 2530, distanceM: 7200 });
 });
 
+test('counts a long drop in which the belt rested for five minutes', async () => {
+  const driver = await recordFiveMinutes();
+  await dropTreadmill(driver, 2400, { elapsedSec: 2402, distanceM: 7206 });
+  expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 2710, distanceM: 7230 });
+});
+
+test.each([
+  ['lack the elapsed time', { elapsedSec: undefined }],
+  ['read 0', { speedMps: 0, distanceM: 0, kcal: 0, elapsedSec: 0 }],
+])('counts a long drop whose first records afterwards %s', async (_name, overrides) => {
+  const driver = await recordFiveMinutes();
+  await driver.runSeconds(2100, null);
+  await driver.runSeconds(2, overrides);
+  await driver.runSeconds(8);
+  expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 2410, distanceM: 7230, idleRanges: [] });
+});
+
+test('counts a long drop although the runner ended its idle pause before the treadmill returned', async () => {
+  const driver = await recordFiveMinutes();
+  await driver.runSeconds(2000, null);
+  driver.phone.runtime.recorder.resumeWorkout();
+  await driver.runSeconds(100, null);
+  await driver.runSeconds(10);
+  expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 2410, distanceM: 7230, idleRanges: [] });
+});
+
 test("credits none of another runner's workout after a long drop", async () => {
   const driver = await recordFiveMinutes();
   await dropTreadmill(driver, 3600, { elapsedSec: 3000, distanceM: 9000, speedMps: 0 });

@@ -49,6 +49,27 @@ test('credits the distance seen after the launch when the console is cleared bef
   expect((await resumeAndFinish(driver)).workout).toMatchObject({ distanceM: 300, kcal: 30 });
 });
 
+test('credits both runs when the console is reset and restarted before Resume', async () => {
+  const driver = await recordUntilCrash({ downtimeSec: 40 });
+  await driver.runSeconds(7);
+  Object.assign(driver.treadmill, { distanceM: 0, kcal: 0, elapsedSec: 0 });
+  await driver.runSeconds(13);
+  expect((await resumeAndFinish(driver)).workout).toMatchObject({ durationSec: 120, distanceM: 360 });
+});
+
+test('counts a long run that began after a crash', async () => {
+  const driver = await WorkoutDriver.createDriver();
+  driver.treadmill.speedMps = 0;
+  await driver.runSeconds(2);
+  startWorkout(driver.phone.runtime);
+  await driver.runSeconds(10);
+  driver.phone.killApp();
+  driver.treadmill.speedMps = 3;
+  await driver.runSeconds(2093);
+  await driver.phone.launchApp();
+  expect((await resumeAndFinish(driver)).workout).toMatchObject({ durationSec: 2110, distanceM: 6300 });
+});
+
 test('resumes a paused workout from now', async () => {
   const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, isPaused: true }));
   expect(workout).toMatchObject({ durationSec: 60, distanceM: 177 });

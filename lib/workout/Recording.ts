@@ -1,9 +1,10 @@
 import { DEVICE_KINDS, type DeviceKind, type TreadmillReading } from '@/lib/bluetooth/types';
 
-import { createOdometer, creditIncrement, type Odometer, skipIncrement } from './odometer';
+import { createOdometer, creditIncrement, type Odometer } from './odometer';
 import { Sensors } from './Sensors';
 import { resolveKcal } from './totals';
 import { appendToTrack, buildTrack, type Track } from './track';
+import type { Silence } from './TreadmillSensor';
 import type { Sample, Workout, WorkoutState } from './types';
 
 const IDLE_TIMEOUT_SEC = 30 * 60;
@@ -107,35 +108,28 @@ export class Recording {
       this.emitSamples(nowMs, this.sensors, this.getDroppedDevices().length > 0);
   }
 
-  /** Fills the time since a crash as a drop. After a very long one, the workout counts as paused since the crash. */
+  /** Fills the time since a crash as a drop. */
   fillDowntime(nowMs: number): void {
-    if (this.convertToSec(nowMs) - this.state.t >= RELEASE_TIMEOUT_SEC) this.pauseTimer();
+    const { t, lastActiveSec } = this.state;
+    // A workout without devices has no idle pause, and would gain days.
+    if (lastActiveSec === null && this.convertToSec(nowMs) - t >= RELEASE_TIMEOUT_SEC) this.pauseTimer();
     this.emitSamples(nowMs, new Sensors(), true);
   }
 
   applyTreadmillRecord(reading: TreadmillReading, nowMs: number): void {
     const { state } = this;
-    const { treadmill } = this.sensors;
-    if (state.pause?.reason === 'manual' || this.areDevicesReleased()) {
-      return skipIncrement(state.odometer, treadmill.applyRecord(reading, nowMs));
+    const increment = this.sensors.treadmill.applyRecord(reading, nowMs);
+    const speedMps = this.sensors.treadmill.values.getValue('speedMps', nowMs);
+    const isHeld = state.pause?.reason === 'manual' || this.areDevicesReleased();
+    const silenceShare = increment.silence && this.resolveSilence(increment.silence);
+    if (speedMps && this.sensors.treadmill.counters.wasBeltMoving && !isHeld) {
+      this.endPause();
+      this.canBeltPause = true;
     }
-    const hasRunOn = this.creditUnobservedRun(treadmill.findUnobservedRunEndMs(reading, nowMs));
-    // After this long, what the counters gained unobserved may be someone else's run.
-    const isLongPause = !hasRunOn && state.pause !== null && state.t - state.pause.startSec >= IDLE_TIMEOUT_SEC;
-    const canResume = !(isLongPause && treadmill.isAwaitingElapsed(reading, nowMs));
-    if (isLongPause && canResume) treadmill.rebaseCounters(nowMs);
-    const increment = treadmill.applyRecord(reading, nowMs);
-    const speedMps = treadmill.values.getValue('speedMps', nowMs);
-    // A moving belt's current second is sampled when it ends.
-    if (state.pause?.reason === 'belt' && !isLongPause)
-      this.sampleUnobservedRun(increment.unobservedRunSec - (speedMps ? 1 : 0));
-    if (speedMps && canResume) this.endPause();
-    if (state.pause && isLongPause) return skipIncrement(state.odometer, increment);
-
-    const addedM = creditIncrement(state.odometer, reading, increment);
-    state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise > 0;
-    if (addedM > 0) this.markBeltActive(state.t + 1);
-    if (speedMps) this.canBeltPause = true;
+    const share = silenceShare ?? (isHeld || state.pause?.reason === 'idle' ? 0 : 1);
+    const addedM = creditIncrement(state.odometer, reading, increment, share);
+    state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise * share > 0;
+    if (addedM > 0 && !state.pause) this.markBeltActive(state.t + 1);
     if (speedMps === 0 && this.pausesWithBelt && this.canBeltPause)
       state.pause ??= { reason: 'belt', startSec: state.t };
   }
@@ -146,10 +140,12 @@ export class Recording {
   }
 
   resumeTimer(nowMs: number): void {
-    if (!this.state.pause) return;
+    const { pause } = this.state;
+    if (!pause) return;
+    // An automatic pause keeps the counters, since the treadmill may yet show that it was only a drop.
+    if (pause.reason === 'manual' || this.areDevicesReleased()) this.sensors.treadmill.rebaseCounters(nowMs);
     this.endPause();
     this.canBeltPause = false;
-    this.sensors.treadmill.rebaseCounters(nowMs);
   }
 
   markLap(): void {
@@ -194,7 +190,7 @@ export class Recording {
     while (state.t < dueSec && this.isSampling()) {
       const sample = this.createSample(state.t + 1, sensors, gap);
       if (sample.hr !== null && !state.hasBeltMoved) {
-        this.resumeTimer(nowMs);
+        this.endPause();
         state.lastActiveSec = sample.t;
       }
       state.t = sample.t;
@@ -237,14 +233,26 @@ export class Recording {
     this.state.lastActiveSec = Math.max(this.state.lastActiveSec ?? 0, t);
   }
 
-  /** A belt that ran on through a silence was not idle: the silence was only a drop. Returns whether it was. */
-  private creditUnobservedRun(runEndMs: number | null): boolean {
-    if (runEndMs === null) return false;
-    const runEndSec = this.convertToSec(runEndMs);
-    if (runEndSec < 1 || this.state.t - runEndSec >= IDLE_TIMEOUT_SEC) return false;
-    this.markBeltActive(runEndSec);
-    if (this.state.pause?.reason === 'idle') this.setIdlePause(null);
-    return true;
+  /** Gives back the time that the belt ran in a silence, and returns the share of the counters' rise that counts. */
+  private resolveSilence({ startMs, runSec, isSameRun }: Silence): number {
+    const { pause, t } = this.state;
+    const startSec = this.convertToSec(startMs);
+    if (this.areDevicesReleased()) return 0;
+    const earlierRanges = this.workout.idleRanges.filter(({ endSec }) => endSec <= startSec);
+    const isLongPause = pause !== null && pause.reason !== 'manual' && t - pause.startSec >= IDLE_TIMEOUT_SEC;
+    const hasRunOn = isSameRun && t - (startSec + runSec) < IDLE_TIMEOUT_SEC;
+    if (hasRunOn) this.markBeltActive(Math.min(t, startSec + runSec));
+    if (isLongPause || earlierRanges.length < this.workout.idleRanges.length) {
+      // After this long, a rise that the elapsed time does not vouch for may be someone else's run.
+      if (!hasRunOn) return 0;
+      this.workout.idleRanges = earlierRanges;
+      this.setIdlePause(pause?.reason === 'idle' ? null : pause);
+    }
+    // A moving belt's current second is sampled when it ends.
+    if (pause?.reason === 'belt')
+      this.sampleUnobservedRun(runSec - Number(this.sensors.treadmill.counters.wasBeltMoving));
+    // The belt is taken to have run from the start of the silence, so the part before a pause counts.
+    return pause?.reason === 'manual' ? Math.min(1, Math.max(0, pause.startSec - startSec - 1) / (runSec || 1)) : 1;
   }
 
   /** The belt ran during a drop within a belt pause: those seconds count, as the latest ones. */

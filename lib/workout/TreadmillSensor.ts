@@ -6,40 +6,43 @@ import {
   DISTANCE_RISE_LIMIT,
   ENERGY_RISE_LIMIT,
   resetCounter,
-  type TimedValue,
   updateCounter,
 } from './counter';
+import { type ElapsedTime, isSameRun, updateElapsedTime } from './elapsedTime';
 import { ExpiringValues, VALUE_EXPIRY_MS } from './ExpiringValues';
 
 const STOPPED_TIMEOUT_MS = 3000;
-const ELAPSED_RESET_THRESHOLD_SEC = 5;
-/** Allows for rounding and for a console clock that drifts from the phone's. */
-const ELAPSED_TOLERANCE = { baseSec: 5, fraction: 0.02 };
+/** 54 km/h, above any treadmill. A faster reading is corrupt. */
+const MAX_SPEED_MPS = 15;
 
 const COUNTER_LIMITS = { distanceM: DISTANCE_RISE_LIMIT, kcal: ENERGY_RISE_LIMIT };
 const COUNTER_FIELDS = ['distanceM', 'kcal'] as const;
 
 /** What outlives a drop or a crash, so that the counters give back what was missed. */
-export interface TreadmillCounters {
+export interface TreadmillCounters extends ElapsedTime {
   distanceM: Counter | null;
   kcal: Counter | null;
   hasDistanceRisen: boolean;
-  /** The latest non-zero elapsed time, and when it was last read. */
-  elapsed: TimedValue | null;
-  /** The last change of the elapsed time was a rise. False on consoles that count down. */
-  isElapsedAscending: boolean;
   wasBeltMoving: boolean;
+}
+
+/** Over 5 seconds in which no record showed the counters: a drop, a crash, or a console that reads 0. */
+export interface Silence {
+  startMs: number;
+  /** How long the belt ran in it: by the elapsed time, else by distance and speed. */
+  runSec: number;
+  isSameRun: boolean;
 }
 
 /** What one record adds. */
 export interface TreadmillIncrement {
   distanceRiseM: number;
   kcalRise: number;
+  /** The silence that this record ends, in which the rises happened. */
+  silence: Silence | null;
   /** Speed × Δt since the previous speed, or 0 where it cannot be trusted. */
   integratedM: number;
   isDistanceAbsent: boolean;
-  /** How long the belt ran in the silence that this record ends: by the elapsed time, else by distance and speed. */
-  unobservedRunSec: number;
 }
 
 /** Follows one treadmill's records, with or without a workout, and turns them into current values and increments. */
@@ -54,10 +57,10 @@ export class TreadmillSensor {
     wasBeltMoving: false,
   };
   lastRecordMs = -Infinity;
-  /** When the records began again after a drop or a silence. */
+  /** When the records began again after a drop or a lapse. */
   private streamStartMs = 0;
+  private countersReadMs = Infinity;
   private elapsedChangeMs = -Infinity;
-  private elapsedZeroMs = -Infinity;
   private distanceRiseMs = -Infinity;
 
   constructor(readonly deviceId: string | null) {}
@@ -67,140 +70,117 @@ export class TreadmillSensor {
     this.lastRecordMs = -Infinity;
   }
 
-  /** The latest non-zero value of each counter, or null before the first record that holds one. */
-  getLatestCounterReading(): TreadmillReading | null {
-    const { distanceM, kcal, elapsed } = this.counters;
-    return distanceM && { distanceM: distanceM.latestValue, kcal: kcal?.latestValue, elapsedSec: elapsed?.value };
-  }
-
-  /** Takes over counters from another process, whose monotonic clock was `offsetMs` behind this one's. */
-  restoreCounters(counters: TreadmillCounters, offsetMs: number): void {
+  /** Takes over counters that another process stored at `storedMs`, on a clock `offsetMs` behind this one's. */
+  restoreCounters(counters: TreadmillCounters, storedMs: number, offsetMs: number): void {
     const timedValues = COUNTER_FIELDS.flatMap((field) => [counters[field]?.baseline, counters[field]?.outlier]);
     for (const timedValue of [...timedValues, counters.elapsed]) if (timedValue) timedValue.timeMs += offsetMs;
     this.counters = counters;
-    this.values.clearValues();
+    this.countersReadMs = (counters.elapsed ?? counters.distanceM?.baseline)?.timeMs ?? storedMs + offsetMs;
   }
 
-  /** Makes only later increases count. An expired counter takes its next value as the baseline. */
+  /** Makes only later increases count. A counter whose current total is unknown takes its next value as the baseline. */
   rebaseCounters(nowMs: number): void {
+    const { counters, values } = this;
+    const isCurrent = this.countersReadMs >= this.streamStartMs;
     for (const field of COUNTER_FIELDS) {
-      const counter = this.values.getValue(field, nowMs) === null ? null : this.counters[field];
-      if (counter) counter.baseline = { value: counter.latestValue, timeMs: nowMs };
-      this.counters[field] = counter;
+      const value = values.getValue(field, nowMs);
+      const counter = counters[field];
+      if (value === null) counters[field] = null;
+      else if (counter && isCurrent) counter.baseline = { value: counter.latestValue, timeMs: nowMs };
+      else counters[field] = createCounter(value, nowMs);
     }
-  }
-
-  /** Some treadmills alternate record layouts, so the first record after a silence may lack the elapsed time. */
-  isAwaitingElapsed({ elapsedSec }: TreadmillReading, nowMs: number): boolean {
-    const isStreamNew = nowMs - this.lastRecordMs > VALUE_EXPIRY_MS || nowMs - this.streamStartMs <= VALUE_EXPIRY_MS;
-    return (
-      isStreamNew &&
-      elapsedSec === undefined &&
-      this.counters.elapsed !== null &&
-      this.values.getValue('elapsedSec', nowMs) === null
-    );
-  }
-
-  /** For the first elapsed time after a silence: until when it shows that the belt kept running, if it shows that. */
-  findUnobservedRunEndMs({ elapsedSec, speedMps }: TreadmillReading, nowMs: number): number | null {
-    const { elapsed, isElapsedAscending, wasBeltMoving } = this.counters;
-    if (!elapsed || !elapsedSec || nowMs - elapsed.timeMs <= VALUE_EXPIRY_MS || !(wasBeltMoving || speedMps))
-      return null;
-    const silenceSec = (nowMs - elapsed.timeMs) / 1000;
-    const runSec = (elapsedSec - elapsed.value) * (isElapsedAscending ? 1 : -1);
-    const toleranceSec = ELAPSED_TOLERANCE.baseSec + silenceSec * ELAPSED_TOLERANCE.fraction;
-    // An elapsed time longer than the silence cannot have been reset in it, so it is still the same run.
-    const isSameRun =
-      runSec >= silenceSec - toleranceSec ||
-      (isElapsedAscending && wasBeltMoving && elapsedSec > silenceSec + toleranceSec);
-    return isSameRun && runSec > 0 && runSec <= silenceSec + toleranceSec
-      ? Math.min(nowMs, elapsed.timeMs + runSec * 1000)
-      : null;
+    const elapsed = values.getTimedValue('elapsedSec', nowMs);
+    if (!elapsed || !isCurrent) counters.elapsed = elapsed && { ...elapsed };
+    this.countersReadMs = nowMs;
   }
 
   applyRecord(reading: TreadmillReading, nowMs: number): TreadmillIncrement {
-    const previousElapsed = this.counters.elapsed;
-    const wasDistanceExpired = this.values.getValue('distanceM', nowMs) === null;
-    const wasElapsedExpired = this.values.getValue('elapsedSec', nowMs) === null;
+    const { counters, values } = this;
     if (nowMs - this.lastRecordMs > VALUE_EXPIRY_MS) this.streamStartMs = nowMs;
     this.lastRecordMs = nowMs;
-    const isElapsedReset = this.updateElapsed(reading, nowMs);
-    const distanceRiseM = this.updateCounterField('distanceM', reading, isElapsedReset, nowMs);
-    const kcalRise = this.updateCounterField('kcal', reading, isElapsedReset, nowMs);
-    if (distanceRiseM > 0) {
+    const previousSpeed = values.getTimedValue('speedMps', nowMs);
+    values.setValues(reading, nowMs);
+    const rises = this.updateCounters(reading, nowMs);
+    if (rises.distanceRiseM > 0) {
       this.distanceRiseMs = nowMs;
-      this.counters.hasDistanceRisen = true;
+      counters.hasDistanceRisen = true;
     }
 
-    const previousSpeed = this.values.getTimedValue('speedMps', nowMs);
-    this.values.setValues(reading, nowMs);
-    const elapsedReadMs = this.values.getTimedValue('elapsedSec', nowMs)?.timeMs;
+    const elapsed = values.getTimedValue('elapsedSec', nowMs);
+    // A timer that rests at 0 without having risen is not implemented, or has counted down.
     const isElapsedFrozen =
-      elapsedReadMs !== undefined &&
-      this.counters.elapsed !== null &&
-      elapsedReadMs - this.elapsedChangeMs >= STOPPED_TIMEOUT_MS;
+      elapsed !== null &&
+      (elapsed.value > 0 || counters.isElapsedAscending) &&
+      elapsed.timeMs - this.elapsedChangeMs >= STOPPED_TIMEOUT_MS;
     const isStopped =
-      isElapsedFrozen && this.counters.isElapsedAscending && nowMs - this.distanceRiseMs >= STOPPED_TIMEOUT_MS;
-    const speedMps = isStopped ? 0 : reading.speedMps;
-    if (isStopped) this.values.setValues({ speedMps }, nowMs);
-    if (speedMps != null) this.counters.wasBeltMoving = speedMps > 0;
+      isElapsedFrozen && counters.isElapsedAscending && nowMs - this.distanceRiseMs >= STOPPED_TIMEOUT_MS;
+    let { speedMps } = reading;
+    if (isStopped) speedMps = 0;
+    else if (speedMps && speedMps > MAX_SPEED_MPS) speedMps = null;
+    values.setValues({ speedMps }, nowMs);
+    if (speedMps != null && nowMs - this.countersReadMs <= VALUE_EXPIRY_MS) counters.wasBeltMoving = speedMps > 0;
 
     const isDistanceAbsent =
-      this.values.getValue('distanceM', nowMs) === null &&
-      (this.counters.distanceM === null || nowMs - this.streamStartMs > VALUE_EXPIRY_MS);
-    const isElapsedRunning = nowMs - this.elapsedChangeMs < STOPPED_TIMEOUT_MS;
+      values.getValue('distanceM', nowMs) === null && (counters.distanceM === null || !this.isStreamNew(nowMs));
     // Some treadmills keep sending the last speed after a stop, so a counter at rest needs other evidence of movement.
-    const canIntegrate = this.counters.hasDistanceRisen && !isDistanceAbsent ? isElapsedRunning : !isElapsedFrozen;
+    const canIntegrate =
+      counters.hasDistanceRisen && !isDistanceAbsent
+        ? nowMs - this.elapsedChangeMs < STOPPED_TIMEOUT_MS
+        : !isElapsedFrozen;
     const integratedM =
       canIntegrate && previousSpeed && speedMps != null
         ? (((previousSpeed.value + speedMps) / 2) * (nowMs - previousSpeed.timeMs)) / 1000
         : 0;
-    const elapsedRiseSec =
-      wasElapsedExpired && reading.elapsedSec
-        ? Math.abs(reading.elapsedSec - (isElapsedReset ? 0 : (previousElapsed?.value ?? 0)))
-        : 0;
-    const unobservedRunSec =
-      elapsedRiseSec || (wasDistanceExpired && distanceRiseM > 0 ? Math.round(distanceRiseM / (speedMps ?? 0)) : 0);
-    return { distanceRiseM, kcalRise, integratedM, isDistanceAbsent, unobservedRunSec };
+    return { ...rises, integratedM, isDistanceAbsent };
   }
 
-  /** Returns true when the elapsed time shows that the console was reset. */
-  private updateElapsed({ elapsedSec }: TreadmillReading, nowMs: number): boolean {
-    if (elapsedSec === 0) this.elapsedZeroMs = nowMs;
-    if (!elapsedSec) return false;
-    const { counters } = this;
-    const previousSec = counters.elapsed?.value;
-    counters.elapsed = { value: elapsedSec, timeMs: nowMs };
-    if (previousSec === elapsedSec) return false;
-    this.elapsedChangeMs = nowMs;
-    if (previousSec === undefined) {
-      // A console that has read only 0 and leaps ahead was hiding an earlier total, which is the real baseline.
-      const leapSec = elapsedSec - (nowMs - this.elapsedZeroMs) / 1000;
-      if (leapSec > ELAPSED_TOLERANCE.baseSec) {
-        for (const field of COUNTER_FIELDS) if (counters[field]?.latestValue === 0) counters[field] = null;
-      }
-      return false;
-    }
-    const isReset = counters.isElapsedAscending && previousSec - elapsedSec > ELAPSED_RESET_THRESHOLD_SEC;
-    counters.isElapsedAscending = elapsedSec > previousSec;
-    return isReset;
+  /** Some treadmills alternate record layouts, so a field that the first records lack may still come. */
+  private isStreamNew(nowMs: number): boolean {
+    return nowMs - this.streamStartMs <= VALUE_EXPIRY_MS;
   }
 
-  private updateCounterField(
-    field: (typeof COUNTER_FIELDS)[number],
+  private updateCounters(
     reading: TreadmillReading,
-    isElapsedReset: boolean,
     nowMs: number,
-  ): number {
-    const value = reading[field];
-    const counter = this.counters[field];
-    const previousValue = this.values.getValue(field, nowMs);
-    // A timer that wraps, or starts a cool-down, falls while the counters visibly go on.
-    const isContinuous = !!previousValue && (value ?? previousValue) >= previousValue;
-    if (counter && isElapsedReset && !isContinuous) resetCounter(counter);
-    if (value == null) return 0;
-    if (counter) return updateCounter(counter, { value, timeMs: nowMs }, COUNTER_LIMITS[field]);
-    this.counters[field] = createCounter(value, nowMs);
-    return 0;
+  ): Pick<TreadmillIncrement, 'distanceRiseM' | 'kcalRise' | 'silence'> {
+    const { counters, countersReadMs: startMs } = this;
+    const { elapsedSec, distanceM, speedMps } = reading;
+    const isAfterSilence = nowMs - startMs > VALUE_EXPIRY_MS;
+    // The elapsed time tells a reset or another run from this one going on, so after a silence the counters wait for it.
+    const showsCounters =
+      !!elapsedSec || (!counters.elapsed?.value && !!distanceM) || (!!speedMps && !this.isStreamNew(nowMs));
+    const isDeferred = isAfterSilence && !showsCounters;
+    const change = elapsedSec == null ? null : updateElapsedTime(counters, { value: elapsedSec, timeMs: nowMs });
+    if (change && change.type !== 'none') this.elapsedChangeMs = nowMs;
+    // A console that has only ever read 0 hides nothing that this workout could claim.
+    if (showsCounters || !(counters.elapsed?.value || counters.distanceM?.latestValue)) this.countersReadMs = nowMs;
+
+    const [distanceRiseM, kcalRise] = COUNTER_FIELDS.map((field) => {
+      const value = this.values.getValue(field, nowMs);
+      const counter = counters[field];
+      // A timer that wraps, or starts a cool-down, falls while the counters visibly go on.
+      if (
+        counter &&
+        change?.type === 'reset' &&
+        (isAfterSilence || counter.hasReadZero || (value ?? 0) < counter.latestValue)
+      )
+        resetCounter(counter);
+      if (value === null) return 0;
+      if (!counter || (counter.latestValue === 0 && (change?.type === 'leap' || (value === 0 && speedMps === 0)))) {
+        counters[field] = createCounter(value, nowMs);
+        return 0;
+      }
+      return isDeferred && value > 0 ? 0 : updateCounter(counter, { value, timeMs: nowMs }, COUNTER_LIMITS[field]);
+    });
+    if (!isAfterSilence || isDeferred) return { distanceRiseM, kcalRise, silence: null };
+
+    const silenceSec = (nowMs - startMs) / 1000;
+    const runSec = Math.min(silenceSec, change?.runSec || (distanceRiseM && distanceRiseM / (speedMps ?? 0)));
+    const silence = {
+      startMs,
+      runSec: Math.round(runSec),
+      isSameRun: change !== null && isSameRun(counters, change, silenceSec),
+    };
+    return { distanceRiseM, kcalRise, silence };
   }
 }

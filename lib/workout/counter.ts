@@ -48,9 +48,13 @@ export function updateCounter(counter: Counter, reading: TimedValue, limit: Rise
   const baseline = isReset ? { ...counter.baseline, value: 0 } : counter.baseline;
   let rise = 0;
   if (value > baseline.value) {
-    // A repeated outlier stays one, although the limit grows with time.
-    if (value === counter.outlier?.value) return 0;
-    const origin = [counter.outlier, baseline].find((from) => from && isPlausibleRise(from, reading, limit));
+    // An outlier that repeats, or counts down like a target, stays one although the limit grows with time.
+    const { outlier } = counter;
+    if (outlier && value <= outlier.value && outlier.value - value <= limit.base) {
+      outlier.value = value;
+      return 0;
+    }
+    const origin = [outlier, baseline].find((from) => from && isPlausibleRise(from, reading, limit));
     if (!origin) {
       counter.outlier = reading;
       return 0;

@@ -9,9 +9,9 @@ const STUCK_COUNTER_THRESHOLD_M = 200;
 export interface Odometer {
   distanceM: number | null;
   kcal: number | null;
-  /** Integrated distance since the counter last rose, not yet credited. */
+  /** Integrated distance since the counter last rose. */
   pendingM: number;
-  /** The counter is absent or stuck, so integrated speed counts instead. */
+  /** The counter is absent or stuck, so `pendingM` is credited as it grows. */
   isIntegrating: boolean;
 }
 
@@ -19,26 +19,32 @@ export function createOdometer(): Odometer {
   return { distanceM: null, kcal: null, pendingM: 0, isIntegrating: false };
 }
 
-/** Credits one record and returns the distance that it added. */
-export function creditIncrement(odometer: Odometer, reading: TreadmillReading, increment: TreadmillIncrement): number {
-  const { distanceRiseM, kcalRise, integratedM, isDistanceAbsent } = increment;
+/** Credits `share` of one record, 0 during a pause, and returns the distance that it added. */
+export function creditIncrement(
+  odometer: Odometer,
+  reading: TreadmillReading,
+  increment: TreadmillIncrement,
+  share: number,
+): number {
+  const riseM = increment.distanceRiseM * share;
+  const integratedM = increment.integratedM * share;
   let addedM = 0;
-  if (distanceRiseM > 0) {
-    // A counter that rises again is a new baseline: what it missed is credited already.
-    addedM = odometer.isIntegrating ? integratedM : distanceRiseM;
+  if (increment.distanceRiseM > 0) {
+    // A stuck counter that rises again is a new baseline: only what it gained in a drop is not credited yet.
+    const excessM = Math.max(0, riseM - odometer.pendingM);
+    if (!odometer.isIntegrating) addedM = riseM;
+    else addedM = increment.silence || excessM >= STUCK_COUNTER_THRESHOLD_M ? excessM : integratedM;
     odometer.isIntegrating = false;
     odometer.pendingM = 0;
   } else if (integratedM > 0) {
     odometer.pendingM += integratedM;
-    odometer.isIntegrating ||= isDistanceAbsent || odometer.pendingM >= STUCK_COUNTER_THRESHOLD_M;
-    if (odometer.isIntegrating) [addedM, odometer.pendingM] = [odometer.pendingM, 0];
+    if (odometer.isIntegrating) addedM = integratedM;
+    else if (increment.isDistanceAbsent || odometer.pendingM >= STUCK_COUNTER_THRESHOLD_M) addedM = odometer.pendingM;
+    odometer.isIntegrating = addedM > 0;
   }
-  if ((reading.distanceM ?? reading.speedMps) != null) odometer.distanceM = (odometer.distanceM ?? 0) + addedM;
-  if (reading.kcal != null) odometer.kcal = (odometer.kcal ?? 0) + kcalRise;
+  if (addedM > 0 || (reading.distanceM ?? reading.speedMps) != null)
+    odometer.distanceM = (odometer.distanceM ?? 0) + addedM;
+  if (increment.kcalRise > 0 || reading.kcal != null)
+    odometer.kcal = (odometer.kcal ?? 0) + Math.round(increment.kcalRise * share);
   return addedM;
-}
-
-/** A record during a pause adds nothing, but a rise still shows that the counter works. */
-export function skipIncrement(odometer: Odometer, { distanceRiseM }: TreadmillIncrement): void {
-  if (distanceRiseM > 0) Object.assign(odometer, { pendingM: 0, isIntegrating: false });
 }

@@ -85,6 +85,10 @@ export class WorkoutModel {
   }
 
   assertTotals({ workout, points }: WorkoutData, profile: TreadmillProfile, beltStates: BeltState[]): void {
+    const counterReadsMs = this.deliveries
+      .filter(({ speedMps }) => speedMps > 0)
+      .map(({ timeMs }) => timeMs)
+      .concat(Infinity);
     let maxM = 0;
     let maxKcal = 0;
     // An idle pause reaches back to the last movement that the app saw, which a drop may put before the silence.
@@ -92,11 +96,14 @@ export class WorkoutModel {
     const idleRanges = workout.idleRanges.map(({ startSec }) => ({ startSec, endSec: Math.max(startSec, silenceSec) }));
     const ranges = this.pausesWithBelt ? this.listRunningRanges() : [...findTimerRanges(points), ...idleRanges];
     for (const { startSec, endSec } of ranges) {
+      // No packet tells how the distance of a silence divides around a pause in it.
+      const rangeEndMs = this.startMs + (endSec + 1) * 1000;
+      const nextIndex = counterReadsMs.findIndex((timeMs) => timeMs >= rangeEndMs);
+      const isSilent = counterReadsMs[nextIndex] - counterReadsMs[nextIndex - 1] > EXPIRY_MS;
+      const endMs = isSilent ? counterReadsMs[nextIndex] : rangeEndMs;
       // The baseline of a range may come from a packet up to 5 s before it.
       const firstIndex = beltStates.findLastIndex(({ timeMs }) => timeMs <= this.startMs + startSec * 1000 - EXPIRY_MS);
-      const states = beltStates
-        .slice(Math.max(0, firstIndex))
-        .filter(({ timeMs }) => timeMs <= this.startMs + (endSec + 1) * 1000);
+      const states = beltStates.slice(Math.max(0, firstIndex)).filter(({ timeMs }) => timeMs <= endMs);
       const beltM = states[states.length - 1].beltM - states[0].beltM;
       // Integration learns of a change of speed up to 5 s late.
       const changeCount = states.filter(({ speedMps }, index) => speedMps !== states[index - 1]?.speedMps).length;
