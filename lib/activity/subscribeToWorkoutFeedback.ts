@@ -2,6 +2,7 @@ import { DEVICE_KINDS } from '@/lib/bluetooth/types';
 import { formatDuration } from '@/lib/format/quantities';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { ReadonlyStore } from '@/lib/services/types';
+import type { LiveLap } from '@/lib/workout/LiveLapTracker';
 import type { ConnectionState } from '@/stores/deviceStore';
 import type { LiveState, LiveWorkout } from '@/stores/liveStore';
 
@@ -15,12 +16,18 @@ function hasClosedLap(workout: LiveWorkout, previous: LiveWorkout): boolean {
   return workout.currentLap.index > previous.currentLap.index;
 }
 
+function describeLap(label: string, { index, durationSec }: LiveLap): string {
+  return `${label} ${index + 1}, ${formatDuration(durationSec).spoken}`;
+}
+
 function listAnnouncements(workout: LiveWorkout, previous: LiveWorkout): string[] {
   const messages: string[] = [];
   if (workout.pauseReason !== previous.pauseReason)
     messages.push(workout.pauseReason ? 'Workout paused' : 'Workout resumed');
-  if (workout.lastLap && hasClosedLap(workout, previous))
-    messages.push(`Lap ${workout.lastLap.index + 1}, ${formatDuration(workout.lastLap.durationSec).spoken}`);
+  const { intervals, lastLap } = workout;
+  if (intervals && intervals.last.index !== previous.intervals?.last.index)
+    messages.push(describeLap('Interval', intervals.last));
+  else if (lastLap && hasClosedLap(workout, previous)) messages.push(describeLap('Lap', lastLap));
   for (const kind of workout.droppedDevices) {
     if (!previous.droppedDevices.includes(kind)) messages.push(`${DEVICE_LABELS[kind]} disconnected`);
   }

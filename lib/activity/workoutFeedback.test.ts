@@ -18,8 +18,9 @@ async function startRecording() {
 test('gives manual laps, automatic laps and Finish a haptic', async () => {
   const { driver, runtime, system } = await startRecording();
   runtime.recorder.markLap();
-  expect(system.announcements).toEqual(['Lap 1, 10 seconds']);
+  expect(system.announcements).toEqual(['Interval 1, 10 seconds']);
   await driver.runSeconds(340);
+  expect(system.announcements.at(-1)).toBe('Lap 2, 5 minutes 24 seconds');
   expect(system.isKeepAwakeEnabled).toBe(true);
   await driver.finishWorkout();
   expect(system.haptics).toEqual(['lap', 'lap', 'finish']);
