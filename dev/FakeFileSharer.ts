@@ -1,4 +1,4 @@
-import { DiskFullError, type FileSharer, type SharedFile, type WriteBytes } from '@/lib/export/FileSharer';
+import { DiskFullError, type FileSharer, type SharedFile, type WriteBytes } from '@/lib/files/FileSharer';
 
 /** Collects each shared file in memory and passes it to `onShare`. */
 export class FakeFileSharer implements FileSharer {

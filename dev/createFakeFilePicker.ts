@@ -1,4 +1,4 @@
-import type { FilePicker } from '@/lib/backup/FilePicker';
+import type { FilePicker } from '@/lib/files/FilePicker';
 
 export function createFakeFilePicker(chooseFile: () => Promise<Blob | null>): FilePicker {
   return {

@@ -6,8 +6,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { formatStatusLine } from '@/lib/activity/statusText';
 import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
-import { formatStatusLine } from '@/lib/metrics/metrics';
 
 export function RunningWorkoutBar(): ReactElement | null {
   const units = useUnits();

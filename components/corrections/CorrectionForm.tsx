@@ -14,10 +14,9 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { createCorrectionInput, evaluateCorrectionForm } from '@/lib/corrections/correctionForm';
 import { formatDistance, joinQuantity } from '@/lib/format/quantities';
+import { useCorrectWorkout } from '@/lib/hooks/useCorrections';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import type { Sample, Workout } from '@/lib/workout/types';
-
-import { useCorrectWorkout } from './hooks';
 
 export const CORRECTION_TITLE = 'Correct workout';
 

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { BackButton } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { ErrorMessage, LoadingMessage } from '@/components/ui/state-message';
+import { useRecordedSamples } from '@/lib/hooks/useCorrections';
 import { useRefreshWorkouts, useWorkout } from '@/lib/hooks/useWorkouts';
 
 import { CORRECTION_TITLE, CorrectionForm } from './CorrectionForm';
-import { useRecordedSamples } from './hooks';
 
 export function CorrectionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

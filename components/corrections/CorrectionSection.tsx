@@ -7,10 +7,9 @@ import { ListRow, ListSection } from '@/components/ui/list';
 import { useToast } from '@/components/ui/toast';
 import { formatDistance, joinQuantity } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
+import { useCorrectWorkout } from '@/lib/hooks/useCorrections';
 import { useUnits } from '@/lib/hooks/useRuntime';
 import type { Correction, Sport, Workout } from '@/lib/workout/types';
-
-import { useCorrectWorkout } from './hooks';
 
 function describeCorrection({ keptRange, distanceM, recordedSport }: Correction, sport: Sport, units: Units): string {
   const changes = [

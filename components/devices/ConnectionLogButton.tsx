@@ -7,7 +7,7 @@ import { DialogActions } from '@/components/ui/modal-layer';
 import { Text } from '@/components/ui/text';
 import { shareConnectionLog } from '@/lib/connection-log/shareConnectionLog';
 import type { LogEntry } from '@/lib/connection-log/types';
-import { DiskFullError } from '@/lib/export/FileSharer';
+import { DiskFullError } from '@/lib/files/FileSharer';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
 function EmptyLogDialog({ onClose }: { onClose: () => void }): ReactElement {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { openUpgrade } from '@/components/billing/ProGate';
 import { Button } from '@/components/ui/button';
-import { shareFitArchive } from '@/lib/export/files/shareFitArchive';
+import { shareFitArchive } from '@/lib/export/shareFitArchive';
 import { useCancellableTask } from '@/lib/hooks/useCancellableTask';
 import { useIsUnlocked, useRuntime } from '@/lib/hooks/useRuntime';
 

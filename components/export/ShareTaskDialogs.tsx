@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ProgressDialog } from '@/components/ui/progress-dialog';
 import type { TaskProgress } from '@/lib/async/runWithProgress';
-import { DiskFullError } from '@/lib/export/FileSharer';
+import { DiskFullError } from '@/lib/files/FileSharer';
 import { formatCount } from '@/lib/format/quantities';
 import type { CancellableTask } from '@/lib/hooks/useCancellableTask';
 

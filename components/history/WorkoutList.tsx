@@ -5,9 +5,10 @@ import { SwipeListView } from 'react-native-swipe-list-view';
 
 import { Icon } from '@/components/ui/icon';
 import { Heading, Text } from '@/components/ui/text';
-import { formatMonth, type MonthGroup } from '@/lib/format/dates';
+import { formatMonth } from '@/lib/format/dates';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import { useMonthTotals } from '@/lib/hooks/useWorkouts';
+import type { MonthGroup } from '@/lib/progress/calendar';
 import type { Workout } from '@/lib/workout/types';
 
 import { DeleteWorkoutDialog } from './DeleteWorkoutDialog';

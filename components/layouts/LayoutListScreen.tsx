@@ -15,12 +15,12 @@ import { ListRow, ListSection } from '@/components/ui/list';
 import { StateMessage } from '@/components/ui/state-message';
 import { Heading, Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
+import { METRICS } from '@/lib/activity/metrics';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 import { canAddLayout, deleteLayout, moveLayout, setDefaultLayout } from '@/lib/layouts/editLayouts';
 import { resolveLayouts } from '@/lib/layouts/resolveLayouts';
 import { MAX_CUSTOM_LAYOUT_COUNT, type ScreenLayout } from '@/lib/layouts/screenLayout';
 import { STANDARD_LAYOUTS } from '@/lib/layouts/standardLayouts';
-import { METRICS } from '@/lib/metrics/metrics';
 import type { LayoutState } from '@/stores/layoutStore';
 
 import { ItemActions } from './ItemActions';

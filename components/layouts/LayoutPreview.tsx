@@ -5,9 +5,9 @@ import { SizedText } from '@/components/tiles/SizedText';
 import { TileFrame, type TileProps } from '@/components/tiles/TileFrame';
 import { TileGrid } from '@/components/tiles/TileGrid';
 import { TV_FONT_SCALE } from '@/components/tv/TvLiveView';
+import { METRICS } from '@/lib/activity/metrics';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import type { Tile } from '@/lib/layouts/screenLayout';
-import { METRICS } from '@/lib/metrics/metrics';
 
 /** The grid's size and font scale on a typical phone and on a TV, before scaling. */
 const GRID_SIZES = {

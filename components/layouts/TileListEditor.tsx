@@ -9,10 +9,10 @@ import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Heading, Text } from '@/components/ui/text';
+import { METRIC_IDS, type MetricId, METRICS } from '@/lib/activity/metrics';
 import { useSystemState } from '@/lib/hooks/useRuntime';
 import { appendTile, moveItem, setTileMetric } from '@/lib/layouts/editLayouts';
 import { type Tile, TILE_COUNT_LIMITS, type TileSize } from '@/lib/layouts/screenLayout';
-import { METRIC_IDS, type MetricId, METRICS } from '@/lib/metrics/metrics';
 
 import { ItemActions } from './ItemActions';
 

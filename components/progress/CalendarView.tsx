@@ -5,10 +5,10 @@ import { formatMonthTotals } from '@/components/history/formatMonthTotals';
 import { QueryStatus } from '@/components/history/HistoryStates';
 import { WorkoutCard } from '@/components/history/WorkoutCard';
 import { Heading, Text } from '@/components/ui/text';
-import { formatDay, formatMonth, getMonthKey } from '@/lib/format/dates';
+import { formatDay, formatMonth } from '@/lib/format/dates';
 import { useDayWorkouts, usePeriodTotals, useTodayMs } from '@/lib/hooks/useProgress';
 import { useUnits } from '@/lib/hooks/useRuntime';
-import { computeMonthDays, DAY_MS, type DayRange } from '@/lib/progress/calendar';
+import { computeMonthDays, DAY_MS, type DayRange, getMonthKey } from '@/lib/progress/calendar';
 
 import { MonthGrid } from './MonthGrid';
 import { PeriodNavigator } from './PeriodNavigator';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { formatLapLine, formatLastSplits } from '@/lib/activity/statusText';
 import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
-import { formatLapLine, formatLastSplits } from '@/lib/metrics/metrics';
 
 import { SizedText } from './SizedText';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { formatMetric } from '@/lib/activity/metrics';
 import { MISSING_VALUE } from '@/lib/format/quantities';
 import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
 import { fitValueFontSize, VALUE_LINE_HEIGHT_EM } from '@/lib/layouts/tileText';
-import { formatMetric } from '@/lib/metrics/metrics';
 
 import { SizedText } from './SizedText';
 import { TileFrame, type TileProps } from './TileFrame';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
+import { formatZone } from '@/lib/activity/metrics';
 import { useLiveState } from '@/lib/hooks/useRuntime';
-import { formatZone } from '@/lib/metrics/metrics';
 import { ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 

@@ -7,9 +7,9 @@ import { LapLine, LastSplits } from '@/components/tiles/LapLine';
 import { SizedText } from '@/components/tiles/SizedText';
 import { TileGrid } from '@/components/tiles/TileGrid';
 import { ZoneBand } from '@/components/tiles/ZoneBand';
+import { formatWorkoutStatus } from '@/lib/activity/statusText';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 import type { Tile } from '@/lib/layouts/screenLayout';
-import { formatStatus } from '@/lib/metrics/metrics';
 
 import type { TvScaleProps } from './TvFrame';
 
@@ -18,7 +18,7 @@ export const TV_FONT_SCALE = 1.2;
 
 /** A pause or a warning replaces the last splits, so the tiles keep their size. */
 function TvStatus({ scale }: TvScaleProps): ReactElement {
-  const status = useLiveState(useShallow(({ workout }) => workout && formatStatus(workout)));
+  const status = useLiveState(useShallow(({ workout }) => workout && formatWorkoutStatus(workout)));
   const isPaused = useLiveState(({ workout }) => workout?.state === 'paused');
   if (!status || !(status.isWarning || isPaused)) {
     return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { METRICS } from '@/lib/activity/metrics';
 import type { Tile } from '@/lib/layouts/screenLayout';
-import { METRICS } from '@/lib/metrics/metrics';
 
 import { TvFrame } from './TvFrame';
 import { TvLiveView } from './TvLiveView';

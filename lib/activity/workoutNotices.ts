@@ -1,8 +1,9 @@
 import type { BluetoothState } from '@/lib/bluetooth/BleTransport';
 import type { DeviceKind } from '@/lib/bluetooth/types';
-import { formatWorkoutStatus } from '@/lib/metrics/metrics';
 import type { ConnectionState } from '@/stores/deviceStore';
 import type { LiveWorkout } from '@/stores/liveStore';
+
+import { STATUS_TEXTS } from './statusText';
 
 export const DEVICE_LABELS: Record<DeviceKind, string> = { treadmill: 'Treadmill', hr: 'Heart-rate monitor' };
 
@@ -44,10 +45,10 @@ function findConnectionNotice(source: NoticeSource, connections: ConnectionState
     const detail = pauseReason ? names : `${names} · timer still running`;
     const bluetoothTitle = BLUETOOTH_TITLES[connections.bluetoothState];
     if (bluetoothTitle) return { type: 'bluetooth', title: bluetoothTitle, detail, deviceKinds };
-    return { type: 'drop', title: formatWorkoutStatus({ state: 'interrupted' }), detail, deviceKinds };
+    return { type: 'drop', title: STATUS_TEXTS.interrupted, detail, deviceKinds };
   }
   if (!source.isTreadmillSilent || pauseReason) return null;
-  return { type: 'noData', title: 'No data from treadmill', detail: 'Timer still running', deviceKinds: ['treadmill'] };
+  return { type: 'noData', title: STATUS_TEXTS.noData, detail: 'Timer still running', deviceKinds: ['treadmill'] };
 }
 
 /** What Activity's status strip shows, most urgent first. */
@@ -55,11 +56,10 @@ export function listWorkoutNotices(source: NoticeSource, connections: Connection
   const notices: WorkoutNotice[] = [];
   if (source.hasWriteError) {
     const detail = 'Trying again · free some storage and keep Stillmile open';
-    notices.push({ type: 'writeError', title: 'Couldn’t save', detail, deviceKinds: [] });
+    notices.push({ type: 'writeError', title: STATUS_TEXTS.writeError, detail, deviceKinds: [] });
   }
   if (source.pauseReason) {
-    const title = formatWorkoutStatus({ state: 'paused' });
-    notices.push({ type: 'pause', title, detail: describePause(source), deviceKinds: [] });
+    notices.push({ type: 'pause', title: STATUS_TEXTS.paused, detail: describePause(source), deviceKinds: [] });
   }
   const connectionNotice = findConnectionNotice(source, connections);
   return connectionNotice ? [...notices, connectionNotice] : notices;

@@ -1,10 +1,10 @@
 import { deflateSync, inflateSync, strFromU8, strToU8, ZipPassThrough } from 'fflate';
 
 import { runWithProgress, type TaskOptions } from '@/lib/async/runWithProgress';
-import type { WriteBytes } from '@/lib/export/FileSharer';
+import type { PickedFile } from '@/lib/files/FilePicker';
+import type { WriteBytes } from '@/lib/files/FileSharer';
 
 import { BackupError } from './BackupError';
-import type { PickedFile } from './FilePicker';
 
 // A signature line, frames of deflated JSON, and a CRC-32 of all that. docs/storage.md has the layout.
 const SIGNATURE = 'Stillmile backup ';

@@ -2,6 +2,7 @@ import { runWithProgress, type TaskOptions, type TaskProgress } from '@/lib/asyn
 import { decodeSampleRow } from '@/lib/db/samples';
 import { insertCompletedWorkout } from '@/lib/db/workoutData';
 import { getWorkout } from '@/lib/db/workouts';
+import type { PickedFile } from '@/lib/files/FilePicker';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { PersistedStore } from '@/stores/createPersistedStore';
@@ -9,7 +10,6 @@ import type { PersistedStore } from '@/stores/createPersistedStore';
 import { BackupError } from './BackupError';
 import { recordRestoredBackup } from './backupStatus';
 import { type Frame, readFrame, verifyContainer } from './container';
-import type { PickedFile } from './FilePicker';
 import { type Merge, type MergeCounts, mergeLayouts, mergeSettings } from './mergePreferences';
 import { decodeWorkoutRecord, type Manifest, manifestSchema } from './records';
 

@@ -1,5 +1,5 @@
 import { deleteWorkout } from '@/lib/db/workouts';
-import { DiskFullError } from '@/lib/export/FileSharer';
+import { DiskFullError } from '@/lib/files/FileSharer';
 import { createBackup, insertWorkouts, launchPhone, readHistory, restoreBytes } from '@/test/backupActions';
 
 import { isBackupReminderDue } from './backupStatus';

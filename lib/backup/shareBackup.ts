@@ -2,7 +2,7 @@ import { runWithProgress, type TaskOptions } from '@/lib/async/runWithProgress';
 import { getCompletedWorkoutIds } from '@/lib/db/completedWorkouts';
 import { getSampleRows } from '@/lib/db/samples';
 import { getWorkout } from '@/lib/db/workouts';
-import { createDatedName } from '@/lib/export/files/fileNames';
+import { createDatedName } from '@/lib/files/fileNames';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 
 import { recordBackup } from './backupStatus';

@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import type { FileSharer } from '@/lib/export/FileSharer';
+import type { FileSharer } from '@/lib/files/FileSharer';
 
 import { formatTrace } from './formatTrace';
 import type { LogEntry } from './types';

@@ -6,7 +6,6 @@ import {
 } from '@/lib/export/types';
 
 import type { Database, SqlValue } from './Database';
-import { WORKOUT_KEY_SQL } from './workouts';
 
 export type ExportUpdate = Partial<Omit<ExportRecord, keyof ExportKey>>;
 
@@ -87,13 +86,4 @@ export async function deleteUnsentExports(
       WHERE status IN ('pending', 'failed') AND destination = ? AND remoteId IS NULL AND (isAutoSync OR ? = 'all')`,
     [destination, scope],
   );
-}
-
-/** The `t` of the workout's last stored sample, or 0. */
-export async function getRecordedSec(database: Database, workoutId: string): Promise<number> {
-  const [{ t }] = await database.getAllAsync<{ t: number | null }>(
-    `SELECT MAX(t) AS t FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL}`,
-    [workoutId],
-  );
-  return t ?? 0;
 }

@@ -1,5 +1,4 @@
-import { computeMonthRange } from '@/lib/format/dates';
-import { computeDayStartMs, DAY_MS, type DayRange, type Periods } from '@/lib/progress/calendar';
+import { computeDayStartMs, computeMonthRange, DAY_MS, type DayRange, type Periods } from '@/lib/progress/calendar';
 import type { LocalStart } from '@/lib/workout/localTime';
 import type { Workout } from '@/lib/workout/types';
 import { ZONE_COUNT } from '@/lib/workout/zones';

@@ -68,3 +68,12 @@ export async function getSampleRows(database: Database, workoutId: string): Prom
 export async function getSamples(database: Database, workoutId: string): Promise<Sample[]> {
   return (await getSampleRows(database, workoutId)).map(decodeSampleRow);
 }
+
+/** The `t` of the workout's last stored sample, or 0. */
+export async function getRecordedSec(database: Database, workoutId: string): Promise<number> {
+  const [{ t }] = await database.getAllAsync<{ t: number | null }>(
+    `SELECT MAX(t) AS t FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL}`,
+    [workoutId],
+  );
+  return t ?? 0;
+}

@@ -1,5 +1,6 @@
 import { MutationObserver } from '@tanstack/react-query';
 
+import { startTimer } from '@/lib/async/clockTimers';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 import type { Database } from '@/lib/db/Database';
 import {
@@ -16,9 +17,8 @@ import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { Unsubscribe } from '@/lib/services/types';
 
 import { attemptExport } from './attemptExport';
-import { startTimer } from './clockTimers';
 import { isAutoSyncEnabled, isDestinationConnected, isDestinationReachable } from './destinations';
-import { shareFitFile } from './files/fitFile';
+import { shareFitFile } from './fitFile';
 import { type ExportKey, type ExportRecord, SYNC_DESTINATIONS, type SyncDestination } from './types';
 import { getWorkoutRevision } from './workoutRevision';
 

@@ -1,4 +1,4 @@
-import type { FitFile } from './files/fitFile';
+import type { FitFile } from './fitFile';
 
 export interface UploadFile extends FitFile {
   /** Pass it to a service that deduplicates uploads: it covers a kill between the upload and its response. */

@@ -1,17 +1,13 @@
-import {
-  type ExportUpdate,
-  getExportRecord,
-  getRecordedSec,
-  insertExportRecord,
-  updateExportRecord,
-} from '@/lib/db/exportRecords';
+import { startTimer, waitForDuration } from '@/lib/async/clockTimers';
+import { type ExportUpdate, getExportRecord, insertExportRecord, updateExportRecord } from '@/lib/db/exportRecords';
+import { getRecordedSec } from '@/lib/db/samples';
 import { getWorkoutData } from '@/lib/db/workoutData';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
+import type { Clock } from '@/lib/services/Clock';
 import type { WorkoutData } from '@/lib/workout/types';
 
-import { applyTimeout, waitForDuration } from './clockTimers';
 import { isDestinationReachable } from './destinations';
-import { createFitFile } from './files/fitFile';
+import { createFitFile } from './fitFile';
 import type { SocialUploader } from './SocialUploader';
 import { ExportError, type ExportFailure, type ExportRecord, MAX_AUTOMATIC_ATTEMPT_COUNT } from './types';
 import { getWorkoutRevision, UNKNOWN_REVISION } from './workoutRevision';
@@ -23,6 +19,13 @@ const MAX_POLL_COUNT = 40;
 const SENT_UPDATE = { status: 'sent', error: null, isManualAttempt: false } as const;
 
 class ExportCancelledError extends Error {}
+
+function applyTimeout<Result>(clock: Clock, promise: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = startTimer(clock, EXPORT_TIMEOUT_MS, () => reject(new ExportError('No answer')));
+    void promise.then(resolve, reject).finally(cancelTimer);
+  });
+}
 
 function createFailureUpdate(error: ExportFailure): ExportUpdate {
   return { status: 'failed', error, isManualAttempt: false };
@@ -55,7 +58,7 @@ async function sendToHealth(
   canPrompt: boolean,
 ): Promise<ExportUpdate> {
   const { health, clock } = core.services;
-  let permission = await applyTimeout(clock, EXPORT_TIMEOUT_MS, health.getPermissionStatus());
+  let permission = await applyTimeout(clock, health.getPermissionStatus());
   if (permission === 'unavailable') throw new ExportError('Not available');
   // The prompt waits for the runner, so it has no timeout.
   if (permission !== 'granted' && canPrompt) permission = await health.requestPermission();
@@ -63,7 +66,7 @@ async function sendToHealth(
   const recordedSec = await getRecordedSec(core.database, record.workoutId);
   const data = await loadWorkoutData(core, record);
   await assertNotCancelled(core, record);
-  await applyTimeout(clock, EXPORT_TIMEOUT_MS, health.saveWorkout({ ...data, recordedSec }, version));
+  await applyTimeout(clock, health.saveWorkout({ ...data, recordedSec }, version));
   return { ...SENT_UPDATE, sentRevision: getWorkoutRevision(data.workout) };
 }
 
@@ -84,10 +87,9 @@ async function uploadWorkout(core: RuntimeCore, social: SocialUploader, record: 
 async function sendToSocial(core: RuntimeCore, record: ExportRecord): Promise<ExportUpdate> {
   const { social, clock, system } = core.services;
   if (!social) throw new ExportError('Not available');
-  const remoteId =
-    record.remoteId ?? (await applyTimeout(clock, EXPORT_TIMEOUT_MS, uploadWorkout(core, social, record)));
+  const remoteId = record.remoteId ?? (await applyTimeout(clock, uploadWorkout(core, social, record)));
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT && isDestinationReachable(core, 'social'); pollCount += 1) {
-    const status = await applyTimeout(clock, EXPORT_TIMEOUT_MS, social.status(remoteId));
+    const status = await applyTimeout(clock, social.status(remoteId));
     if (status === 'ready') return SENT_UPDATE;
     if (status === 'refused') {
       // The service has discarded the file, so the next attempt is a new upload.

@@ -1,5 +1,3 @@
-import { computeMonthRange, groupByMonth } from './dates';
-
 /** Loads the module as on a phone whose language is `locale`. */
 function loadWithLocale(locale) {
   const { DateTimeFormat } = Intl;
@@ -25,19 +23,4 @@ test.each([
 
 test('formats a month in the locale', () => {
   expect(loadWithLocale('fr-FR').formatMonth('2026-12')).toBe('décembre 2026');
-});
-
-test('ends December at the start of the next year', () => {
-  expect(computeMonthRange('2026-12')).toEqual({ startMs: Date.UTC(2026, 11, 1), endMs: NEW_YEAR_MS });
-});
-
-test('makes one group a month when UTC offsets interleave the months', () => {
-  const starts = [-8, 1, -8].map((offsetHours, index) => ({
-    startedAt: NEW_YEAR_MS - index,
-    utcOffsetSec: offsetHours * 3600,
-  }));
-  expect(groupByMonth(starts)).toEqual([
-    { key: '2027-01', data: [starts[1]] },
-    { key: '2026-12', data: [starts[0], starts[2]] },
-  ]);
 });

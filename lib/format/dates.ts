@@ -1,3 +1,4 @@
+import { computeMonthRange } from '@/lib/progress/calendar';
 import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
 
 /** Formats wall-clock dates in the phone's locale. Construction is slow on Hermes, so each format is built once. */
@@ -25,36 +26,10 @@ export function formatDayRange(firstDayMs: number, lastDayMs: number): string {
   return `${formatDay(firstDayMs, 'short')} – ${formatDay(lastDayMs, 'shortWithYear')}`;
 }
 
-export function getMonthKey(wallClockMs: number): string {
-  return new Date(wallClockMs).toISOString().slice(0, 7);
-}
-
 /** The day and time in the UTC offset of the recording, such as `Tuesday 5 Jan · 18:04`. */
 export function formatStartTime(start: LocalStart, dayFormat: keyof typeof DAY_FORMATS): string {
   const date = getWallClockDate(start);
   return `${DAY_FORMATS[dayFormat].format(date)} · ${TIME_FORMAT.format(date)}`;
-}
-
-export interface MonthGroup<Item> {
-  /** The year and month in the UTC offset of the recording, such as `2027-01`. */
-  key: string;
-  data: Item[];
-}
-
-/** Newest month first. After a change of time zone, the items of one month need not be adjacent. */
-export function groupByMonth<Item extends LocalStart>(items: readonly Item[]): MonthGroup<Item>[] {
-  const itemsByMonth: Record<string, Item[]> = {};
-  for (const item of items) (itemsByMonth[getMonthKey(getWallClockDate(item).getTime())] ??= []).push(item);
-  return Object.keys(itemsByMonth)
-    .sort()
-    .reverse()
-    .map((key) => ({ key, data: itemsByMonth[key] }));
-}
-
-/** The month's wall-clock milliseconds; `endMs` is exclusive. */
-export function computeMonthRange(monthKey: string): { startMs: number; endMs: number } {
-  const [year, month] = monthKey.split('-').map(Number);
-  return { startMs: Date.UTC(year, month - 1), endMs: Date.UTC(year, month) };
 }
 
 export function formatMonth(monthKey: string): string {

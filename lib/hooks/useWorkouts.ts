@@ -19,7 +19,7 @@ import {
 import { getLaps } from '@/lib/db/laps';
 import { getWorkoutData } from '@/lib/db/workoutData';
 import { deleteWorkout, getWorkout, renameWorkout } from '@/lib/db/workouts';
-import { groupByMonth, type MonthGroup } from '@/lib/format/dates';
+import { groupByMonth, type MonthGroup } from '@/lib/progress/calendar';
 import type { Lap, Workout, WorkoutData } from '@/lib/workout/types';
 
 import { queryKeys } from './queryKeys';

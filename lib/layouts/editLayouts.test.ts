@@ -1,4 +1,4 @@
-import { METRIC_IDS } from '@/lib/metrics/metrics';
+import { METRIC_IDS } from '@/lib/activity/metrics';
 import { createLayoutStore, type LayoutState } from '@/stores/layoutStore';
 
 import { deleteLayout, moveLayout, setDefaultLayout, setTileMetric, upsertLayout, validateLayout } from './editLayouts';

@@ -1,4 +1,4 @@
-import { METRIC_IDS, type MetricId } from '@/lib/metrics/metrics';
+import { METRIC_IDS, type MetricId } from '@/lib/activity/metrics';
 import type { LayoutState } from '@/stores/layoutStore';
 
 import {

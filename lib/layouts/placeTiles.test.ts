@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { METRIC_IDS } from '@/lib/metrics/metrics';
+import { METRIC_IDS } from '@/lib/activity/metrics';
 
 import { type PlacedTile, placeTiles } from './placeTiles';
 import { screenLayoutSchema, type TileSize } from './screenLayout';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { METRIC_IDS } from '@/lib/metrics/metrics';
+import { METRIC_IDS } from '@/lib/activity/metrics';
 
 export const MAX_CUSTOM_LAYOUT_COUNT = 5;
 export const TILE_COUNT_LIMITS = { min: 2, max: 8 };

@@ -1,4 +1,4 @@
-import type { MetricId } from '@/lib/metrics/metrics';
+import type { MetricId } from '@/lib/activity/metrics';
 
 import type { ScreenLayout, Tile, TileSize } from './screenLayout';
 

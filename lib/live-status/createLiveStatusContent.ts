@@ -1,6 +1,7 @@
+import { formatMetric, formatZone } from '@/lib/activity/metrics';
+import { formatWorkoutStatus } from '@/lib/activity/statusText';
 import { joinQuantity, MISSING_VALUE } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
-import { formatMetric, formatStatus, formatZone } from '@/lib/metrics/metrics';
 import { PALETTES } from '@/lib/theme/palette';
 import type { Readings } from '@/lib/workout/Sensors';
 import type { LiveWorkout } from '@/stores/liveStore';
@@ -31,7 +32,7 @@ export function createLiveStatusContent(
   previousContent?: LiveStatusContent,
 ): LiveStatusContent {
   const { readings, workout } = source;
-  const status = formatStatus(workout);
+  const status = formatWorkoutStatus(workout);
   const [time, distance, pace, hr] = (['time', 'distance', 'pace', 'hr'] as const).map((metricId) =>
     formatMetric(metricId, source, units),
   );

@@ -1,4 +1,4 @@
-import { formatStatus } from '@/lib/metrics/metrics';
+import { formatWorkoutStatus } from '@/lib/activity/statusText';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { LiveState } from '@/stores/liveStore';
 
@@ -37,7 +37,7 @@ export function startLiveStatusUpdates({ services, live, settings }: RuntimeCore
     }
     const { units } = settings.getState();
     const { isForeground } = system.state.getState();
-    const { statusText } = formatStatus(workout);
+    const { statusText } = formatWorkoutStatus(workout);
     const statusKey = [workout.id, workout.state, workout.droppedDevices, statusText, units, isForeground].join();
     const monotonicMs = clock.getMonotonicMs();
     if (lastUpdate?.statusKey === statusKey) {

@@ -1,6 +1,6 @@
+import { waitForDuration } from '@/lib/async/clockTimers';
 import { deleteBackfillEntry, getBackfillWorkoutId, replaceBestEfforts } from '@/lib/db/bestEfforts';
 import { getWorkoutData } from '@/lib/db/workoutData';
-import { waitForDuration } from '@/lib/export/clockTimers';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 

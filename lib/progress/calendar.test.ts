@@ -1,4 +1,13 @@
-import { computeMonthDays, computeWeekPage, computeWeekStartMs, DAY_MS, groupByWeek, WEEK_MS } from './calendar';
+import {
+  computeMonthDays,
+  computeMonthRange,
+  computeWeekPage,
+  computeWeekStartMs,
+  DAY_MS,
+  groupByMonth,
+  groupByWeek,
+  WEEK_MS,
+} from './calendar';
 
 test.each([
   ['2027-01-03', '2026-12-28'],
@@ -25,4 +34,19 @@ test.each([
   [88, 77],
 ])('puts week %i on the page that starts with week %i', (weekIndex, expected) => {
   expect(computeWeekPage(weekIndex * WEEK_MS, 100 * WEEK_MS, 12).startMs).toBe(expected * WEEK_MS);
+});
+
+test('ends December at the start of the next year', () => {
+  expect(computeMonthRange('2026-12')).toEqual({ startMs: Date.UTC(2026, 11, 1), endMs: Date.UTC(2027, 0, 1) });
+});
+
+test('makes one group a month when UTC offsets interleave the months', () => {
+  const starts = [-8, 1, -8].map((offsetHours, index) => ({
+    startedAt: Date.UTC(2027, 0, 1) - index,
+    utcOffsetSec: offsetHours * 3600,
+  }));
+  expect(groupByMonth(starts)).toEqual([
+    { key: '2027-01', data: [starts[1]] },
+    { key: '2026-12', data: [starts[0], starts[2]] },
+  ]);
 });

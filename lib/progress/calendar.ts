@@ -1,4 +1,3 @@
-import { computeMonthRange, getMonthKey } from '@/lib/format/dates';
 import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
 
 // Every time in this module is in wall-clock milliseconds, in which each day has the same length.
@@ -28,9 +27,35 @@ export function computeWeekStartMs(dayMs: number): number {
   return dayMs - ((new Date(dayMs).getUTCDay() + 6) % DAYS_PER_WEEK) * DAY_MS;
 }
 
+export function getMonthKey(wallClockMs: number): string {
+  return new Date(wallClockMs).toISOString().slice(0, 7);
+}
+
+/** The month's wall-clock milliseconds; `endMs` is exclusive. */
+export function computeMonthRange(monthKey: string): { startMs: number; endMs: number } {
+  const [year, month] = monthKey.split('-').map(Number);
+  return { startMs: Date.UTC(year, month - 1), endMs: Date.UTC(year, month) };
+}
+
 export function computeMonthDays(dayMs: number): Periods {
   const { startMs, endMs } = computeMonthRange(getMonthKey(dayMs));
   return { startMs, periodMs: DAY_MS, periodCount: (endMs - startMs) / DAY_MS };
+}
+
+export interface MonthGroup<Item> {
+  /** The year and month in the UTC offset of the recording, such as `2027-01`. */
+  key: string;
+  data: Item[];
+}
+
+/** Newest month first. After a change of time zone, the items of one month need not be adjacent. */
+export function groupByMonth<Item extends LocalStart>(items: readonly Item[]): MonthGroup<Item>[] {
+  const itemsByMonth: Record<string, Item[]> = {};
+  for (const item of items) (itemsByMonth[getMonthKey(getWallClockDate(item).getTime())] ??= []).push(item);
+  return Object.keys(itemsByMonth)
+    .sort()
+    .reverse()
+    .map((key) => ({ key, data: itemsByMonth[key] }));
 }
 
 /** Rows from Monday to Sunday of consecutive `days`, padded with undefined. */

@@ -1,10 +1,10 @@
-import type { FilePicker } from '@/lib/backup/FilePicker';
 import type { BillingService } from '@/lib/billing/BillingService';
 import type { BleTransport } from '@/lib/bluetooth/BleTransport';
 import type { Database } from '@/lib/db/Database';
-import type { FileSharer } from '@/lib/export/FileSharer';
 import type { HealthExporter } from '@/lib/export/HealthExporter';
 import type { SocialUploader } from '@/lib/export/SocialUploader';
+import type { FilePicker } from '@/lib/files/FilePicker';
+import type { FileSharer } from '@/lib/files/FileSharer';
 import type { LiveStatus } from '@/lib/live-status/LiveStatus';
 
 import type { Clock } from './Clock';

@@ -7,11 +7,11 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import * as BlePlx from 'react-native-ble-plx';
 
-import { createFilePicker } from '@/lib/backup/createFilePicker';
 import { createStoreBillingService } from '@/lib/billing/createStoreBillingService';
 import { createBlePlxTransport } from '@/lib/bluetooth/createBlePlxTransport';
-import { createFileSharer } from '@/lib/export/files/createFileSharer';
 import { createHealthExporter } from '@/lib/export/health/createHealthExporter';
+import { createFilePicker } from '@/lib/files/createFilePicker';
+import { createFileSharer } from '@/lib/files/createFileSharer';
 import { createNativeLiveStatus } from '@/lib/live-status/createNativeLiveStatus';
 import externalDisplayModule from '@/modules/external-display';
 import liveStatusModule from '@/modules/live-status';

@@ -6,14 +6,12 @@ import {
   formatIncline,
   formatPace,
   formatSpeed,
-  joinQuantity,
   MISSING_VALUE,
   type Quantity,
 } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
-import type { LiveLap } from '@/lib/workout/LiveLapTracker';
 import { computeMaxHrPercent, computeZoneIndex } from '@/lib/workout/zones';
-import type { LiveState, LiveWorkout } from '@/stores/liveStore';
+import type { LiveState } from '@/stores/liveStore';
 
 export const METRIC_IDS = ['speed', 'pace', 'incline', 'distance', 'time', 'kcal', 'hr', 'zone', 'lap'] as const;
 
@@ -24,11 +22,6 @@ export type MetricSource = Pick<LiveState, 'readings' | 'workout'>;
 interface Metric {
   label: string;
   formatQuantity(source: MetricSource, units: Units): Quantity;
-}
-
-interface DisplayText {
-  text: string;
-  spoken: string;
 }
 
 interface LiveZone {
@@ -95,66 +88,4 @@ export function formatZone(source: MetricSource): { zoneIndex: number | null; te
     zoneIndex: zone.index,
     text: zone.index > 0 ? `Zone ${zone.index} · ${zone.maxHrPercent}%` : 'Below zone 1',
   };
-}
-
-export function formatWorkoutStatus({ state }: Pick<LiveWorkout, 'state'>): string {
-  return { recording: 'Recording', paused: 'Paused', interrupted: 'Reconnecting…' }[state];
-}
-
-/** The state, or the fault that takes precedence over it. */
-export function formatStatus(workout: LiveWorkout): { statusText: string; isWarning: boolean } {
-  if (workout.hasWriteError) return { statusText: 'Couldn’t save', isWarning: true };
-  if (workout.state === 'recording' && workout.isTreadmillSilent)
-    return { statusText: 'No data from treadmill', isWarning: true };
-  return { statusText: formatWorkoutStatus(workout), isWarning: workout.state === 'interrupted' };
-}
-
-/** Joins a title and the quantities that have a value, as in "Lap 4 · 0.42 km · 2:14". */
-function joinLine(title: string, quantities: Quantity[]): DisplayText {
-  const available = quantities.filter(({ value }) => value !== MISSING_VALUE);
-  return {
-    text: [title, ...available.map(joinQuantity)].join(' · '),
-    spoken: [title, ...available.map(({ spoken }) => spoken)].join(', '),
-  };
-}
-
-/** Such as "Recording · 18:37 · 3.42 km". */
-export function formatStatusLine(workout: LiveWorkout, units: Units): DisplayText {
-  const { durationSec, distanceM } = workout;
-  return joinLine(formatWorkoutStatus(workout), [formatDuration(durationSec), formatDistance(distanceM, units)]);
-}
-
-function formatLapTitle(noun: 'Lap' | 'Interval', { index }: LiveLap): string {
-  return `${noun} ${index + 1}`;
-}
-
-/** The current lap or, after a tap on Lap, the current interval. */
-export function formatLapLine({ currentLap, intervals, distanceM }: LiveWorkout, units: Units): DisplayText {
-  const lap = intervals?.current ?? currentLap;
-  return joinLine(formatLapTitle(intervals ? 'Interval' : 'Lap', lap), [
-    formatDistance(distanceM === null ? null : lap.distanceM, units),
-    formatDuration(lap.durationSec),
-  ]);
-}
-
-function formatSplit(label: string, durationSec: number, spokenLabel = label): DisplayText {
-  const { value, spoken } = formatDuration(durationSec);
-  return { text: `${label} ${value}`, spoken: `${spokenLabel} ${spoken}` };
-}
-
-/** What accompanies the lap line: the last lap, or the last interval and the current lap; in miles, the last mile too. */
-export function formatLastSplits(workout: LiveWorkout, units: Units): DisplayText[] {
-  const { currentLap, lastLap, intervals, lastMileSec } = workout;
-  const mileSplits =
-    units === 'mi' && lastMileSec !== null
-      ? [formatSplit(intervals ? 'Mile' : 'Last mile', lastMileSec, 'Last mile')]
-      : [];
-  if (!intervals) return lastLap ? [formatSplit('Last lap', lastLap.durationSec), ...mileSplits] : mileSplits;
-  // One line holds two durations at the largest font scale, so the mile's replaces the lap's.
-  const lapDurations = mileSplits.length > 0 ? [] : [formatDuration(currentLap.durationSec)];
-  return [
-    formatSplit('Last', intervals.last.durationSec, 'Last interval'),
-    joinLine(formatLapTitle('Lap', currentLap), lapDurations),
-    ...mileSplits,
-  ];
 }

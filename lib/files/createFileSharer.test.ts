@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
-import { DiskFullError } from '../FileSharer';
 import { createFileSharer } from './createFileSharer';
+import { DiskFullError } from './FileSharer';
 
 const SHARED_FILE = { name: 'run.fit', mimeType: 'application/octet-stream' };
 const HOUR_MS = 3_600_000;

@@ -4,11 +4,10 @@ import { runWithProgress, type TaskOptions } from '@/lib/async/runWithProgress';
 import { getCompletedWorkoutIds } from '@/lib/db/completedWorkouts';
 import type { Database } from '@/lib/db/Database';
 import { getWorkoutData } from '@/lib/db/workoutData';
+import { createBaseName, createDatedName, createNameDeduplicator } from '@/lib/files/fileNames';
+import type { WriteBytes } from '@/lib/files/FileSharer';
 import { encodeFitFile } from '@/lib/fit/encodeFitFile';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
-
-import type { WriteBytes } from '../FileSharer';
-import { createBaseName, createDatedName, createNameDeduplicator } from './fileNames';
 
 const DEFLATE_METHOD = 8;
 

@@ -4,9 +4,9 @@ import { generateWorkout } from '@/dev/generateWorkout';
 import { SimulatedPhone } from '@/dev/phone/SimulatedPhone';
 import { getWorkoutData, insertCompletedWorkout } from '@/lib/db/workoutData';
 import { deleteWorkout } from '@/lib/db/workouts';
+import { DiskFullError } from '@/lib/files/FileSharer';
 import { startWorkout } from '@/lib/runtime/startWorkout';
 
-import { DiskFullError } from '../FileSharer';
 import { shareFitFile } from './fitFile';
 import { shareFitArchive } from './shareFitArchive';
 

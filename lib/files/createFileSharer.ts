@@ -3,7 +3,7 @@ import type * as ExpoSharing from 'expo-sharing';
 
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
 
-import { DiskFullError, type FileSharer } from '../FileSharer';
+import { DiskFullError, type FileSharer } from './FileSharer';
 
 /** The receiving app may read a file long after the share sheet has closed, as a queued upload does. */
 const FILE_RETENTION_MS = 24 * 3_600_000;

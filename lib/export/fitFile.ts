@@ -1,8 +1,7 @@
+import { createBaseName } from '@/lib/files/fileNames';
+import type { FileSharer } from '@/lib/files/FileSharer';
 import { encodeFitFile } from '@/lib/fit/encodeFitFile';
 import type { WorkoutData } from '@/lib/workout/types';
-
-import type { FileSharer } from '../FileSharer';
-import { createBaseName } from './fileNames';
 
 /** Android lists the apps that accept the MIME type, and few declare application/vnd.ant.fit. */
 const FIT_MIME_TYPE = 'application/octet-stream';

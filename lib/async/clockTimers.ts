@@ -1,8 +1,6 @@
 import type { Clock } from '@/lib/services/Clock';
 import type { Unsubscribe } from '@/lib/services/types';
 
-import { ExportError } from './types';
-
 /** A longer interval between ticks is a suspension, during which no response could be delivered. */
 const MAX_TICK_INTERVAL_MS = 2000;
 
@@ -23,11 +21,4 @@ export function startTimer(clock: Clock, durationMs: number, onExpiry: () => voi
 
 export function waitForDuration(clock: Clock, durationMs: number): Promise<void> {
   return new Promise((resolve) => startTimer(clock, durationMs, resolve));
-}
-
-export function applyTimeout<Result>(clock: Clock, timeoutMs: number, promise: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancelTimer = startTimer(clock, timeoutMs, () => reject(new ExportError('No answer')));
-    void promise.then(resolve, reject).finally(cancelTimer);
-  });
 }

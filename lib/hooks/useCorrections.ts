@@ -2,9 +2,10 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { type CorrectionValues, correctWorkout } from '@/lib/corrections/correctWorkout';
 import { getSamples } from '@/lib/db/samples';
-import { queryKeys } from '@/lib/hooks/queryKeys';
-import { useRuntime } from '@/lib/hooks/useRuntime';
 import type { Sample } from '@/lib/workout/types';
+
+import { queryKeys } from './queryKeys';
+import { useRuntime } from './useRuntime';
 
 /** Samples are large, so they leave the cache when the form closes. */
 export function useRecordedSamples(workoutId: string): UseQueryResult<Sample[]> {

@@ -1,0 +1,75 @@
+import { formatDistance, formatDuration, joinQuantity, MISSING_VALUE, type Quantity } from '@/lib/format/quantities';
+import type { Units } from '@/lib/format/units';
+import type { LiveLap } from '@/lib/workout/LiveLapTracker';
+import type { LiveWorkout } from '@/stores/liveStore';
+
+export const STATUS_TEXTS = {
+  recording: 'Recording',
+  paused: 'Paused',
+  interrupted: 'Reconnecting…',
+  noData: 'No data from treadmill',
+  writeError: 'Couldn’t save',
+};
+
+interface DisplayText {
+  text: string;
+  spoken: string;
+}
+
+/** The state, or the fault that takes precedence over it. */
+export function formatWorkoutStatus(workout: LiveWorkout): { statusText: string; isWarning: boolean } {
+  if (workout.hasWriteError) return { statusText: STATUS_TEXTS.writeError, isWarning: true };
+  if (workout.state === 'recording' && workout.isTreadmillSilent)
+    return { statusText: STATUS_TEXTS.noData, isWarning: true };
+  return { statusText: STATUS_TEXTS[workout.state], isWarning: workout.state === 'interrupted' };
+}
+
+/** Joins a title and the quantities that have a value, as in "Lap 4 · 0.42 km · 2:14". */
+function joinLine(title: string, quantities: Quantity[]): DisplayText {
+  const available = quantities.filter(({ value }) => value !== MISSING_VALUE);
+  return {
+    text: [title, ...available.map(joinQuantity)].join(' · '),
+    spoken: [title, ...available.map(({ spoken }) => spoken)].join(', '),
+  };
+}
+
+/** Such as "Recording · 18:37 · 3.42 km". */
+export function formatStatusLine(workout: LiveWorkout, units: Units): DisplayText {
+  const { durationSec, distanceM } = workout;
+  return joinLine(STATUS_TEXTS[workout.state], [formatDuration(durationSec), formatDistance(distanceM, units)]);
+}
+
+function formatLapTitle(noun: 'Lap' | 'Interval', { index }: LiveLap): string {
+  return `${noun} ${index + 1}`;
+}
+
+/** The current lap or, after a tap on Lap, the current interval. */
+export function formatLapLine({ currentLap, intervals, distanceM }: LiveWorkout, units: Units): DisplayText {
+  const lap = intervals?.current ?? currentLap;
+  return joinLine(formatLapTitle(intervals ? 'Interval' : 'Lap', lap), [
+    formatDistance(distanceM === null ? null : lap.distanceM, units),
+    formatDuration(lap.durationSec),
+  ]);
+}
+
+function formatSplit(label: string, durationSec: number, spokenLabel = label): DisplayText {
+  const { value, spoken } = formatDuration(durationSec);
+  return { text: `${label} ${value}`, spoken: `${spokenLabel} ${spoken}` };
+}
+
+/** What accompanies the lap line: the last lap, or the last interval and the current lap; in miles, the last mile too. */
+export function formatLastSplits(workout: LiveWorkout, units: Units): DisplayText[] {
+  const { currentLap, lastLap, intervals, lastMileSec } = workout;
+  const mileSplits =
+    units === 'mi' && lastMileSec !== null
+      ? [formatSplit(intervals ? 'Mile' : 'Last mile', lastMileSec, 'Last mile')]
+      : [];
+  if (!intervals) return lastLap ? [formatSplit('Last lap', lastLap.durationSec), ...mileSplits] : mileSplits;
+  // One line holds two durations at the largest font scale, so the mile's replaces the lap's.
+  const lapDurations = mileSplits.length > 0 ? [] : [formatDuration(currentLap.durationSec)];
+  return [
+    formatSplit('Last', intervals.last.durationSec, 'Last interval'),
+    joinLine(formatLapTitle('Lap', currentLap), lapDurations),
+    ...mileSplits,
+  ];
+}
