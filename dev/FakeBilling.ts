@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
+import { waitForDuration } from '@/lib/async/clockTimers';
 import {
   type BillingService,
   INACTIVE_ENTITLEMENT,
@@ -125,17 +126,7 @@ export class FakeBilling implements BillingService {
     const { connection } = this.state.getState();
     if (connection === 'unreachable') throw new Error('The store is unreachable');
     const response = computeResponse();
-    if (connection === 'slow') await this.waitUntil(this.clock.getMonotonicMs() + SLOW_RESPONSE_DELAY_MS);
+    if (connection === 'slow') await waitForDuration(this.clock, SLOW_RESPONSE_DELAY_MS);
     return response;
-  }
-
-  private waitUntil(monotonicMs: number): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribeFromTicks = this.clock.subscribeToTicks(() => {
-        if (this.clock.getMonotonicMs() < monotonicMs) return;
-        unsubscribeFromTicks();
-        resolve();
-      });
-    });
   }
 }

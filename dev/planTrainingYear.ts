@@ -1,12 +1,12 @@
-import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
+import { computeDayStartMs, DAY_MS } from '@/lib/progress/calendar';
+import type { LocalStart } from '@/lib/workout/localTime';
 
 import type { GeneratorOptions, WorkoutProfile } from './generateWorkout';
 import { SeededRandom } from './SeededRandom';
 
-const DAY_MS = 86_400_000;
 const DAY_COUNT = 365;
 /** Two weeks without a workout, in days before today. */
-const BREAK_RANGE = { min: 150, max: 165 };
+const BREAK_RANGE_DAYS = { min: 150, max: 165 };
 
 interface Template extends WorkoutProfile {
   durationRangeMin: [number, number];
@@ -50,13 +50,13 @@ const TEMPLATES: Partial<Record<number, Template>> = {
 /** The year before `now` of a runner who gets 10% faster. A day's seed is its date, so its workout id is stable. */
 export function planTrainingYear(now: LocalStart): GeneratorOptions[] {
   const { utcOffsetSec } = now;
-  const todayIndex = Math.floor(getWallClockDate(now).getTime() / DAY_MS);
+  const todayIndex = computeDayStartMs(now) / DAY_MS;
   const plan: GeneratorOptions[] = [];
   for (let ageDays = DAY_COUNT; ageDays > 0; ageDays -= 1) {
     const dayIndex = todayIndex - ageDays;
     const random = new SeededRandom(dayIndex);
     const template = TEMPLATES[new Date(dayIndex * DAY_MS).getUTCDay()];
-    const isBreak = ageDays >= BREAK_RANGE.min && ageDays <= BREAK_RANGE.max;
+    const isBreak = ageDays >= BREAK_RANGE_DAYS.min && ageDays <= BREAK_RANGE_DAYS.max;
     if (!template || isBreak || !random.drawBoolean(template.probability)) continue;
     const { durationRangeMin, speedRangeKmh, inclineRangePct, fields } = template;
     const speedFactor = 1 - (0.1 * ageDays) / DAY_COUNT;

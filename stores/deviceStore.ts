@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BluetoothState, ScanFailure } from '@/lib/bluetooth/BleTransport';
-import { type AdvertisedKind, CAPABILITIES, type DeviceIdentity } from '@/lib/bluetooth/types';
+import { type AdvertisedKind, CAPABILITIES, DEVICE_KINDS, type DeviceIdentity } from '@/lib/bluetooth/types';
 import type { KeyValueStore } from '@/lib/services/types';
 
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
 const deviceSchema = z.object({
   id: z.string(),
-  kind: z.enum(['treadmill', 'hr']),
+  kind: z.enum(DEVICE_KINDS),
   name: z.string(),
   lastConnectedAt: z.number().nullable(),
   preferred: z.boolean(),
@@ -56,7 +56,7 @@ export interface ScanResult extends DeviceIdentity {
   initialRssi: number | null;
 }
 
-export interface ScanState {
+interface ScanState {
   status: 'idle' | 'requestingPermission' | 'scanning' | ScanFailure;
   /** In order of discovery. */
   results: ScanResult[];

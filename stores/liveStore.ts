@@ -46,3 +46,12 @@ export function createLiveStore(): StoreApi<LiveState> {
     finishedWorkoutId: null,
   }));
 }
+
+export function hasUnfinishedWorkout({ workout, recoverableWorkout }: LiveState): boolean {
+  return workout !== null || recoverableWorkout !== null;
+}
+
+/** The workout that needs the devices, the background service and the screen kept on. */
+export function selectActiveWorkout({ workout }: LiveState): LiveWorkout | null {
+  return workout?.areDevicesReleased ? null : workout;
+}

@@ -1,9 +1,8 @@
 import { create, useStore } from 'zustand';
 
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useRuntime, useTier } from '@/lib/hooks/useRuntime';
 import { resolveLayouts } from '@/lib/layouts/resolveLayouts';
 import type { ScreenLayout } from '@/lib/layouts/screenLayout';
-import { selectTier } from '@/stores/entitlementStore';
 
 export interface LayoutSelection {
   layout: ScreenLayout;
@@ -17,8 +16,7 @@ export interface LayoutSelection {
 const useSelectedLayoutIds = create<Record<string, string>>(() => ({}));
 
 export function useLayoutSelection(workoutId: string): LayoutSelection {
-  const runtime = useRuntime();
-  const layouts = resolveLayouts(useStore(runtime.layouts), useStore(runtime.entitlement, selectTier));
+  const layouts = resolveLayouts(useStore(useRuntime().layouts), useTier());
   const layoutId = useSelectedLayoutIds((layoutIds) => layoutIds[workoutId]);
   const layout = layouts.find(({ id }) => id === layoutId) ?? layouts[0];
   const layoutIndex = layouts.indexOf(layout);

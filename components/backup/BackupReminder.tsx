@@ -19,7 +19,7 @@ export function BackupReminder(): ReactElement | null {
   const saveSettings = useSaveSettings();
   const task = useBackupTask();
   const { data: isDue } = useQuery({
-    queryKey: [...queryKeys.backupReminder, resetAt],
+    queryKey: queryKeys.backupReminder(resetAt),
     queryFn: () => isBackupReminderDue(database, resetAt),
   });
   if (!isDue) return null;

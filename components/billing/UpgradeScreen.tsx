@@ -15,7 +15,8 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Heading, Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
 import { describeRemainingStarts } from '@/lib/billing/messages';
-import { useRemainingStarts, useTier } from '@/lib/hooks/useBilling';
+import { useRemainingStarts } from '@/lib/hooks/useBilling';
+import { useTier } from '@/lib/hooks/useRuntime';
 
 import { PurchaseForm } from './PurchaseForm';
 import { useSubscriptionActions } from './useSubscriptionActions';

@@ -8,14 +8,10 @@ import {
   type Quantity,
 } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
+import { hasDistance } from '@/lib/workout/totals';
 import type { Workout } from '@/lib/workout/types';
 
 type StatName = 'distance' | 'time' | 'pace' | 'heartRate' | 'calories' | 'climb';
-
-/** Without a treadmill, a distance of 0 was never measured. */
-export function hasDistance({ distanceM, treadmillId }: Workout): boolean {
-  return distanceM > 0 || treadmillId !== null;
-}
 
 export function formatWorkoutStats(
   workout: Workout,

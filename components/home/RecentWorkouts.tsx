@@ -7,12 +7,13 @@ import { ErrorMessage, LoadingMessage } from '@/components/ui/state-message';
 import { Heading } from '@/components/ui/text';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 import { useLastWorkout } from '@/lib/hooks/useWorkouts';
+import { hasUnfinishedWorkout } from '@/stores/liveStore';
 
 import { FirstWorkoutGuide } from './FirstWorkoutGuide';
 
 export function RecentWorkouts(): ReactElement | null {
   const { data: workout, isPending, isError, refetch } = useLastWorkout();
-  const hasUnfinishedWorkout = useLiveState((state) => state.workout !== null || state.recoverableWorkout !== null);
+  const isWorkoutUnfinished = useLiveState(hasUnfinishedWorkout);
   if (isPending) return <LoadingMessage label="Loading your last workout…" />;
   if (isError)
     return (
@@ -22,7 +23,7 @@ export function RecentWorkouts(): ReactElement | null {
         onRetry={refetch}
       />
     );
-  if (!workout) return hasUnfinishedWorkout ? null : <FirstWorkoutGuide />;
+  if (!workout) return isWorkoutUnfinished ? null : <FirstWorkoutGuide />;
   return (
     <>
       <ThisWeekCard />

@@ -8,8 +8,7 @@ import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { resolveSettings } from '@/lib/billing/resolveSettings';
 import { formatHeartRate, joinQuantity } from '@/lib/format/quantities';
-import { useTier } from '@/lib/hooks/useBilling';
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useRuntime, useTier } from '@/lib/hooks/useRuntime';
 import { parseDecimal } from '@/lib/input/parseDecimal';
 import {
   formatLapDistance,

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { hasDistance } from '@/components/history/formatWorkoutStats';
 import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
@@ -18,6 +17,7 @@ import type { Units } from '@/lib/format/units';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import { useWorkoutData } from '@/lib/hooks/useWorkouts';
 import { computeLapTables, type LapKind, type LapTable } from '@/lib/workout/lapTables';
+import { hasDistance } from '@/lib/workout/totals';
 import type { Lap, Workout } from '@/lib/workout/types';
 
 import { SectionCard } from './SectionCard';

@@ -8,7 +8,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { formatStartTime } from '@/lib/format/dates';
 import { useRefreshWorkouts, useRenameWorkout } from '@/lib/hooks/useWorkouts';
-import { createDefaultTitle, MAX_TITLE_LENGTH } from '@/lib/workout/createWorkout';
+import { createDefaultTitle, MAX_TITLE_LENGTH, normalizeTitle } from '@/lib/workout/createWorkout';
 import type { Workout } from '@/lib/workout/types';
 
 /** Stores each keystroke, so that no way of leaving loses the title, a force-quit included. */
@@ -20,7 +20,7 @@ function TitleEditor({ workout, onClose }: { workout: Workout; onClose: () => vo
 
   function saveTitle(input: string, onSuccess?: () => void): void {
     setText(input);
-    renameWorkout(input.trim().replace(/\s+/g, ' ') || createDefaultTitle(workout), { onSuccess });
+    renameWorkout(normalizeTitle(input, workout), { onSuccess });
   }
 
   return (

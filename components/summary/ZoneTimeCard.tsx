@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { formatDuration } from '@/lib/format/quantities';
+import { formatDuration, formatHeartRateRange } from '@/lib/format/quantities';
 import { ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
 import type { Workout } from '@/lib/workout/types';
@@ -12,8 +12,7 @@ import { SectionCard } from './SectionCard';
 
 function describeZone(zoneIndex: number, boundsBpm: readonly number[]): { name: string; range: string } {
   if (zoneIndex === 0) return { name: 'Below zone 1', range: `under ${boundsBpm[0]} bpm` };
-  const upperLimit = zoneIndex < boundsBpm.length ? `–${boundsBpm[zoneIndex] - 1}` : '+';
-  return { name: `Zone ${zoneIndex}`, range: `${boundsBpm[zoneIndex - 1]}${upperLimit} bpm` };
+  return { name: `Zone ${zoneIndex}`, range: formatHeartRateRange(boundsBpm[zoneIndex - 1], boundsBpm.at(zoneIndex)) };
 }
 
 export function ZoneTimeCard({ workout: { zones, zoneDurationsSec } }: { workout: Workout }): ReactElement | null {

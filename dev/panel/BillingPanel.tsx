@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 
-import type { Simulator } from '../simulator/Simulator';
+import type { PanelProps } from './controls';
 
 const CONNECTION_OPTIONS = [
   { value: 'normal', label: 'Normal' },
@@ -20,7 +20,7 @@ const OUTCOME_OPTIONS = [
   { value: 'pending', label: 'Pending' },
 ] as const;
 
-export function BillingPanel({ simulator }: { simulator: Simulator }): ReactElement {
+export function BillingPanel({ simulator }: PanelProps): ReactElement {
   const { billing } = simulator.services;
   const { saveState } = billing.state;
   const state = useStore(billing.state);

@@ -7,7 +7,7 @@ import { formatCount, formatDistance, formatDuration, joinQuantity } from '@/lib
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { HealthOutcome } from '@/test/FakeHealth';
 
-import type { Simulator } from '../simulator/Simulator';
+import type { PanelProps } from './controls';
 
 const HEALTH_OPTIONS = [
   { value: 'grant', label: 'Grant' },
@@ -24,7 +24,7 @@ const SOCIAL_OPTIONS = [
   { value: 'timeout', label: 'Time out' },
 ] as const;
 
-export function ExportPanel({ simulator }: { simulator: Simulator }): ReactElement {
+export function ExportPanel({ simulator }: PanelProps): ReactElement {
   const { health, network, social } = simulator.services;
   const { isOnline } = useStore(network);
   const healthState = useStore(health.store);

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { LiveStatusContent } from '@/lib/live-status/LiveStatus';
 import { type ColorToken, PALETTES, ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 
-import type { Simulator } from '../simulator/Simulator';
+import type { PanelProps } from './controls';
 
 function ColorBadge({ text, fill, color }: { text: string; fill: ColorToken; color: ColorToken }): ReactElement {
   return (
@@ -67,7 +67,7 @@ function LiveActivityCard({ content }: { content: LiveStatusContent }): ReactEle
   );
 }
 
-export function LockScreenPanel({ simulator }: { simulator: Simulator }): ReactElement {
+export function LockScreenPanel({ simulator }: PanelProps): ReactElement {
   const { state } = simulator.services.liveStatus;
   const { content, isRefusing } = useStore(state);
   return (

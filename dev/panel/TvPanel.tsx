@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import type { Size } from '@/lib/layouts/tileText';
 
-import type { Simulator } from '../simulator/Simulator';
+import type { PanelProps } from './controls';
 
 const RESOLUTION_OPTIONS = [
   { label: '720p', value: { width: 1280, height: 720 } },
@@ -18,7 +18,7 @@ const RESOLUTION_OPTIONS = [
 ];
 
 /** Lays the dashboard out at `resolution`, then scales the result to the available width. */
-function SimulatedTv({ simulator, resolution }: { simulator: Simulator; resolution: Size }): ReactElement {
+function SimulatedTv({ simulator, resolution }: PanelProps & { resolution: Size }): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const transform = [{ scale: (size?.width ?? 0) / resolution.width }];
   return (
@@ -37,7 +37,7 @@ function SimulatedTv({ simulator, resolution }: { simulator: Simulator; resoluti
   );
 }
 
-export function TvPanel({ simulator }: { simulator: Simulator }): ReactElement {
+export function TvPanel({ simulator }: PanelProps): ReactElement {
   const isConnected = useIsTvConnected();
   const [resolution, setResolution] = useState(RESOLUTION_OPTIONS[1].value);
   return (

@@ -8,6 +8,7 @@ import {
   formatPace,
   joinQuantity,
 } from '@/lib/format/quantities';
+import { hasDistance } from '@/lib/workout/totals';
 import type { Lap } from '@/lib/workout/types';
 
 import type { ReplayResult } from './replayTrace';
@@ -27,7 +28,7 @@ export function formatSummary(path: string, { workout, laps, samples, readings }
     ? [
         ['Workout', workout.state],
         ['Time', joinQuantity(formatDuration(workout.durationSec))],
-        ['Distance', joinQuantity(formatDistance(workout.treadmillId ? workout.distanceM : null, 'km', 3))],
+        ['Distance', joinQuantity(formatDistance(hasDistance(workout) ? workout.distanceM : null, 'km', 3))],
         ['Pace', joinQuantity(formatPace(workout.avgSpeedMps, 'km'))],
         ['Climb', joinQuantity(formatClimb(workout.hasIncline ? workout.elevationGainM : null, 'km'))],
         ['Calories', joinQuantity(formatCalories(workout.kcal))],

@@ -5,6 +5,7 @@ import { insertCompletedWorkout } from '@/lib/db/workoutData';
 import { getWorkout } from '@/lib/db/workouts';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import { createRuntime } from '@/lib/runtime/createRuntime';
+import { readLocalTime } from '@/lib/services/Clock';
 
 import { createFakeFilePicker } from '../createFakeFilePicker';
 import { createFakeServices } from '../createFakeServices';
@@ -80,7 +81,7 @@ export class Simulator {
 
   /** Stores a year of varied workouts that ends yesterday, and returns how many were not stored already. */
   async fillHistory(onProgress?: (fraction: number) => void): Promise<number> {
-    const plan = planTrainingYear({ startedAt: this.clock.epochMs, utcOffsetSec: this.clock.utcOffsetSec });
+    const plan = planTrainingYear(readLocalTime(this.clock));
     let addedCount = 0;
     for (let index = 0; index < plan.length; index += FILL_BATCH_SIZE) {
       onProgress?.(index / plan.length);

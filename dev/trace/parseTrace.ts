@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { DEVICE_KINDS } from '@/lib/bluetooth/types';
 import { MAX_TRACE_DURATION_MS } from '@/lib/connection-log/formatTrace';
 
 const MAX_TRACE_SIZE_MB = 100;
 
 const tMs = z.number().min(0).max(MAX_TRACE_DURATION_MS, `must be at most ${MAX_TRACE_DURATION_MS} (7 days)`);
-const device = z.enum(['treadmill', 'hr']);
+const device = z.enum(DEVICE_KINDS);
 const deviceIndex = z.int().min(0).optional();
 const flag = z.boolean().optional();
 const hex = z

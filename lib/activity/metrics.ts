@@ -17,7 +17,7 @@ export const METRIC_IDS = ['speed', 'pace', 'incline', 'distance', 'time', 'kcal
 
 export type MetricId = (typeof METRIC_IDS)[number];
 
-export type MetricSource = Pick<LiveState, 'readings' | 'workout'>;
+type MetricSource = Pick<LiveState, 'readings' | 'workout'>;
 
 interface Metric {
   label: string;

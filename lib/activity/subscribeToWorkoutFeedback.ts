@@ -4,12 +4,12 @@ import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { ReadonlyStore } from '@/lib/services/types';
 import type { LiveLap } from '@/lib/workout/LiveLapTracker';
 import type { ConnectionState } from '@/stores/deviceStore';
-import type { LiveState, LiveWorkout } from '@/stores/liveStore';
+import { type LiveState, type LiveWorkout, selectActiveWorkout } from '@/stores/liveStore';
 
 import { DEVICE_LABELS } from './workoutNotices';
 
-function shouldKeepAwake({ workout }: LiveState): boolean {
-  return workout !== null && !workout.areDevicesReleased;
+function shouldKeepAwake(state: LiveState): boolean {
+  return selectActiveWorkout(state) !== null;
 }
 
 function hasClosedLap(workout: LiveWorkout, previous: LiveWorkout): boolean {

@@ -4,12 +4,12 @@ import type { SampleRow } from '@/lib/db/samples';
 import { screenLayoutSchema } from '@/lib/layouts/screenLayout';
 import { lapDistanceSchema, maxHrSchema, zoneBoundsSchema } from '@/lib/settings/schemas';
 import { createWorkout } from '@/lib/workout/createWorkout';
+import { MAX_UTC_OFFSET_SEC } from '@/lib/workout/localTime';
 import type { Workout } from '@/lib/workout/types';
 import { portableSettingsSchema } from '@/stores/settingsStore';
 
 import { decodeSampleColumns, encodeSampleColumns } from './sampleColumns';
 
-const MAX_UTC_OFFSET_SEC = 18 * 3600;
 /** The largest distance that a FIT file holds. It bounds the number of laps. */
 const MAX_DISTANCE_M = 2 ** 32 / 100;
 

@@ -4,6 +4,7 @@ import { getSampleRows } from '@/lib/db/samples';
 import { getWorkout } from '@/lib/db/workouts';
 import { createDatedName } from '@/lib/files/fileNames';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
+import { readLocalTime } from '@/lib/services/Clock';
 
 import { recordBackup } from './backupStatus';
 import { writeContainer } from './container';
@@ -13,7 +14,7 @@ import { encodeWorkoutRecord, manifestSchema } from './records';
 export async function shareBackup(runtime: RuntimeCore, options: TaskOptions): Promise<void> {
   const { database, settings, layouts } = runtime;
   const { clock, files } = runtime.services;
-  const creation = { startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec() };
+  const creation = readLocalTime(clock);
   const name = `${createDatedName(clock, 'Stillmile backup')}.stillmile`;
   await files.shareFile({ name, mimeType: 'application/octet-stream' }, (writeBytes) =>
     writeContainer(writeBytes, async (writeFrame) => {

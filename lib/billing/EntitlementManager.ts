@@ -3,15 +3,11 @@ import { QueryObserver } from '@tanstack/react-query';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { Entitlement } from '@/stores/entitlementStore';
-import type { LiveState } from '@/stores/liveStore';
+import { hasUnfinishedWorkout } from '@/stores/liveStore';
 
 import type { PlanId, PurchaseResult, StoreEntitlement } from './BillingService';
 
 export type RestoreStatus = 'restored' | 'notFound' | 'cancelled';
-
-function hasUnfinishedWorkout({ workout, recoverableWorkout }: LiveState): boolean {
-  return workout !== null || recoverableWorkout !== null;
-}
 
 /** Copies successful store responses into the cached entitlement, which is all that the rest of the app reads. */
 export class EntitlementManager {

@@ -1,4 +1,4 @@
-import type { Clock } from '@/lib/services/Clock';
+import { type Clock, readLocalTime } from '@/lib/services/Clock';
 import { computeWeekKey } from '@/lib/workout/localTime';
 import type { StartLog } from '@/stores/startLogStore';
 
@@ -7,7 +7,7 @@ import { canUseFeature, type Tier } from './tier';
 export const FREE_STARTS_PER_WEEK = 2;
 
 export function getCurrentWeekKey(clock: Clock): string {
-  return computeWeekKey({ startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec() });
+  return computeWeekKey(readLocalTime(clock));
 }
 
 export function countRemainingStarts({ counts }: StartLog, weekKey: string, tier: Tier): number {

@@ -1,26 +1,17 @@
 export type Tier = 'free' | 'pro';
 
-export type ProFeature =
-  | 'unlimitedStarts'
-  | 'customLayouts'
-  | 'customTvLayout'
-  | 'backgrounds'
-  | 'customZones'
-  | 'customLapDistance'
-  | 'exportAll';
+const PRO_FEATURES = [
+  'unlimitedStarts',
+  'customLayouts',
+  'customTvLayout',
+  'backgrounds',
+  'customZones',
+  'customLapDistance',
+  'exportAll',
+] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
-const TIER_FEATURES: Record<Tier, readonly ProFeature[]> = {
-  free: [],
-  pro: [
-    'unlimitedStarts',
-    'customLayouts',
-    'customTvLayout',
-    'backgrounds',
-    'customZones',
-    'customLapDistance',
-    'exportAll',
-  ],
-};
+const TIER_FEATURES: Record<Tier, readonly ProFeature[]> = { free: [], pro: PRO_FEATURES };
 
 export function canUseFeature(tier: Tier, feature: ProFeature): boolean {
   return TIER_FEATURES[tier].includes(feature);

@@ -7,7 +7,7 @@ import { BlePlxConnection } from './BlePlxConnection';
 import type { Advertisement, BleTransport, BluetoothState } from './BleTransport';
 import { expandUuid, shortenUuid } from './gatt';
 
-export type BlePlxLibrary = Pick<typeof BlePlx, 'BleManager' | 'BleErrorCode' | 'ScanMode'>;
+type BlePlxLibrary = Pick<typeof BlePlx, 'BleManager' | 'BleErrorCode' | 'ScanMode'>;
 
 export interface BlePlatform {
   AppState: Pick<typeof AppState, 'addEventListener'>;

@@ -1,6 +1,6 @@
-export type DeviceKind = 'treadmill' | 'hr';
+export const DEVICE_KINDS = ['treadmill', 'hr'] as const;
 
-export const DEVICE_KINDS: readonly DeviceKind[] = ['treadmill', 'hr'];
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
 /** `unknown`: the device advertises neither service, so only its characteristics can tell its kind. */
 export type AdvertisedKind = DeviceKind | 'unknown';

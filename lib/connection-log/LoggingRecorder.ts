@@ -5,15 +5,12 @@ import type { ConnectionLog } from './ConnectionLog';
 
 /** Appends each of the runner's commands to the connection log. */
 export class LoggingRecorder extends Recorder {
-  private readonly live: RuntimeCore['live'];
-
   constructor(
     core: RuntimeCore,
     private readonly connectionLog: ConnectionLog,
     hooks: RecorderHooks,
   ) {
     super(core, hooks);
-    this.live = core.live;
   }
 
   override startWorkout(options: StartOptions): void {
@@ -28,7 +25,7 @@ export class LoggingRecorder extends Recorder {
 
   override resumeWorkout(): void {
     // The start of a recovered workout was lost with the previous process's log.
-    this.connectionLog.appendEvent({ type: this.live.getState().recoverableWorkout ? 'start' : 'resume' });
+    this.connectionLog.appendEvent({ type: this.core.live.getState().recoverableWorkout ? 'start' : 'resume' });
     super.resumeWorkout();
   }
 

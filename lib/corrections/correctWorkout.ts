@@ -1,6 +1,6 @@
 import { getSamples } from '@/lib/db/samples';
 import { saveDerivedData } from '@/lib/db/workoutData';
-import { getWorkout } from '@/lib/db/workouts';
+import { getCompletedWorkout } from '@/lib/db/workouts';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import { createDefaultTitle } from '@/lib/workout/createWorkout';
@@ -31,8 +31,8 @@ export async function correctWorkout(
   values: CorrectionValues | null,
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    const workout = await getWorkout(transaction, workoutId);
-    if (workout?.state !== 'completed') throw new Error(`No completed workout has workoutId ${workoutId}`);
+    const workout = await getCompletedWorkout(transaction, workoutId);
+    if (!workout) throw new Error(`No completed workout has workoutId ${workoutId}`);
     const samples = await getSamples(transaction, workoutId);
     await saveDerivedData(transaction, deriveWorkoutData(applyCorrection(workout, values), samples));
   });

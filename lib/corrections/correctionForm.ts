@@ -15,7 +15,7 @@ import { applyCorrection, type CorrectionValues } from './correctWorkout';
 const MIN_DISTANCE = 0.01;
 
 /** Trims are in timer time, which excludes pauses. */
-export interface CorrectionInput {
+interface CorrectionInput {
   sport: Sport;
   startTrimText: string;
   endTrimText: string;
@@ -23,7 +23,7 @@ export interface CorrectionInput {
   distanceText: string | null;
 }
 
-export interface CorrectionFormState {
+interface CorrectionFormState {
   /** Text for the runner. */
   errors: Record<'startTrim' | 'endTrim' | 'distance', string | null>;
   distanceText: string;

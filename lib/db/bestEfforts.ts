@@ -6,7 +6,7 @@ import type { Database } from './Database';
 import { getSamples } from './samples';
 import { WORKOUT_KEY_SQL } from './workouts';
 
-export interface StoredEffort extends LocalStart {
+interface StoredEffort extends LocalStart {
   durationSec: number;
   workoutId: string;
 }

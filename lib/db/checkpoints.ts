@@ -7,7 +7,7 @@ import { getSamples } from './samples';
 import { decodeWorkoutRow, type WorkoutRow } from './workouts';
 
 /** What recovery needs besides the workout and its samples. */
-export interface Checkpoint {
+interface Checkpoint {
   /** The monotonic and the wall clock at the write, and the monotonic time of `t` = 0. */
   monotonicMs: number;
   epochMs: number;

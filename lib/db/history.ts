@@ -1,16 +1,16 @@
 import { computeDayStartMs, computeMonthRange, DAY_MS, type DayRange, type Periods } from '@/lib/progress/calendar';
-import type { LocalStart } from '@/lib/workout/localTime';
+import { type LocalStart, MAX_UTC_OFFSET_SEC } from '@/lib/workout/localTime';
 import type { Workout } from '@/lib/workout/types';
 import { ZONE_COUNT } from '@/lib/workout/zones';
 
 import type { Database } from './Database';
 import { decodeWorkoutRow, type WorkoutRow } from './workouts';
 
-const MAX_UTC_OFFSET_MS = 18 * 3_600_000;
+const MAX_UTC_OFFSET_MS = MAX_UTC_OFFSET_SEC * 1000;
 const ZONE_INDEXES = Array.from({ length: ZONE_COUNT + 1 }, (_, zoneIndex) => zoneIndex);
 
 /** A position in the `workoutsByStart` index. `workoutKey` orders workouts with the same `startedAt`. */
-export interface HistoryCursor {
+interface HistoryCursor {
   startedAt: number;
   workoutKey: number;
 }

@@ -22,7 +22,7 @@ function decodeScaled(value: number | null, scale: number): number | null {
   return value === null ? null : value / scale;
 }
 
-export function encodeSampleRow({ t, speedMps, inclinePct, distanceM, kcal, hr, gap }: Sample): SampleRow {
+function encodeSampleRow({ t, speedMps, inclinePct, distanceM, kcal, hr, gap }: Sample): SampleRow {
   return [
     t,
     encodeScaled(speedMps, 1000),

@@ -5,14 +5,14 @@ import { replaceBestEfforts } from './bestEfforts';
 import type { Database } from './Database';
 import { replaceLaps } from './laps';
 import { getSamples, insertSamples } from './samples';
-import { getWorkout, saveWorkout } from './workouts';
+import { getCompletedWorkout, saveWorkout } from './workouts';
 
 /** Reads every sample. Returns null unless the workout exists and is completed. */
 export async function getWorkoutData(database: Database, workoutId: string): Promise<WorkoutData | null> {
   // Samples come first, so that a deletion between the two reads gives null, not a workout without samples.
   const samples = await getSamples(database, workoutId);
-  const workout = await getWorkout(database, workoutId);
-  return workout?.state === 'completed' ? deriveWorkoutData(workout, samples) : null;
+  const workout = await getCompletedWorkout(database, workoutId);
+  return workout && deriveWorkoutData(workout, samples);
 }
 
 /** Stores what lists and summaries read instead of samples. */

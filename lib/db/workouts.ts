@@ -1,8 +1,13 @@
-import type { Workout } from '@/lib/workout/types';
+import type { Sport, Workout } from '@/lib/workout/types';
 
 import type { Database, SqlValue } from './Database';
 
 export type WorkoutRow = Record<keyof Workout, SqlValue>;
+
+export interface TreadmillSport {
+  treadmillId: string;
+  sport: Sport;
+}
 
 /** Each field of a workout has a column of the same name, which holds its value or its JSON. */
 const COLUMN_ENCODINGS: Record<keyof Workout, 'value' | 'json'> = {
@@ -67,7 +72,20 @@ export async function getWorkout(database: Database, workoutId: string): Promise
   return row ? decodeWorkoutRow(row) : null;
 }
 
-/** Foreign keys delete every row that belongs to the workout. An unfinished workout is left alone. */
+export async function getCompletedWorkout(database: Database, workoutId: string): Promise<Workout | null> {
+  const workout = await getWorkout(database, workoutId);
+  return workout?.state === 'completed' ? workout : null;
+}
+
+export function getLatestTreadmillSports(database: Database): Promise<TreadmillSport[]> {
+  // SQLite takes `sport` from the row that has the maximum.
+  return database.getAllAsync(
+    'SELECT treadmillId, sport, max(startedAt) FROM workouts WHERE treadmillId IS NOT NULL GROUP BY treadmillId',
+    [],
+  );
+}
+
+/** Foreign keys delete every row that belongs to the workout. An unfinished workout is not deleted. */
 export async function deleteWorkout(database: Database, workoutId: string): Promise<void> {
   await database.runAsync("DELETE FROM workouts WHERE id = ? AND state = 'completed'", [workoutId]);
 }

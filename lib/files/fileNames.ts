@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import type { Clock } from '@/lib/services/Clock';
+import { type Clock, readLocalTime } from '@/lib/services/Clock';
 import { getWallClockDate, type LocalStart } from '@/lib/workout/localTime';
 
 /** File systems allow 255 bytes, and Windows 260 characters for the whole path. */
@@ -29,7 +29,7 @@ export function createBaseName(workout: LocalStart & { title: string }): string 
 
 /** `title` after today's date. */
 export function createDatedName(clock: Clock, title: string): string {
-  return createBaseName({ startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec(), title });
+  return createBaseName({ ...readLocalTime(clock), title });
 }
 
 /** Returns a function that numbers repeated names. Most file systems ignore letter case, so it does too. */

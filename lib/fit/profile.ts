@@ -1,7 +1,7 @@
 /** The subset of the FIT profile that a treadmill activity needs. It has no position field. */
 export const PROFILE_VERSION = 21222;
 
-export interface BaseType {
+interface BaseType {
   id: number;
   byteCount: number;
   min: number;

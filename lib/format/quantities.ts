@@ -79,6 +79,11 @@ export function formatHeartRate(hr: number | null): Quantity {
   return createQuantity(hr?.toFixed(0), 'bpm', 'beats per minute');
 }
 
+/** `endBpm` is exclusive. Without one above `startBpm`, the range has no upper bound. */
+export function formatHeartRateRange(startBpm: number, endBpm = startBpm): string {
+  return endBpm > startBpm ? `${startBpm}–${endBpm - 1} bpm` : `${startBpm}+ bpm`;
+}
+
 export function formatCalories(kcal: number | null): Quantity {
   return createQuantity(kcal?.toFixed(0), 'kcal', 'kilocalories');
 }

@@ -4,16 +4,10 @@ import { useStore } from 'zustand';
 import type { Plan, PlanId, PurchaseResult } from '@/lib/billing/BillingService';
 import type { RestoreStatus } from '@/lib/billing/EntitlementManager';
 import { countRemainingStarts, getCurrentWeekKey } from '@/lib/billing/startLimit';
-import type { Tier } from '@/lib/billing/tier';
-import { selectTier } from '@/stores/entitlementStore';
 
 import { queryKeys } from './queryKeys';
 import { useClockValue } from './useClockValue';
-import { useRuntime } from './useRuntime';
-
-export function useTier(): Tier {
-  return useStore(useRuntime().entitlement, selectTier);
-}
+import { useRuntime, useTier } from './useRuntime';
 
 /** `Infinity` on Pro. Follows the clock, so the count resets on Monday at 00:00 while the screen is open. */
 export function useRemainingStarts(): number {

@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { type BestEfforts, getBestEfforts, getNewBestEfforts, type NewBestEffort } from '@/lib/db/bestEfforts';
 import { getDayWorkouts, getPeriodTotals, getRecordedDayRange, type PeriodTotals } from '@/lib/db/history';
 import { computeDayStartMs, type DayRange, type Periods } from '@/lib/progress/calendar';
+import { readLocalTime } from '@/lib/services/Clock';
 import type { Workout } from '@/lib/workout/types';
 
 import { queryKeys } from './queryKeys';
@@ -11,9 +12,7 @@ import { useRuntime } from './useRuntime';
 
 /** The start of the current local day, in wall-clock milliseconds. */
 export function useTodayMs(): number {
-  return useClockValue((clock) =>
-    computeDayStartMs({ startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec() }),
-  );
+  return useClockValue((clock) => computeDayStartMs(readLocalTime(clock)));
 }
 
 /** Keeps the previous periods while others load, so that paging does not move the layout. */

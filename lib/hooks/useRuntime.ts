@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { canUseFeature, type ProFeature } from '@/lib/billing/tier';
+import { canUseFeature, type ProFeature, type Tier } from '@/lib/billing/tier';
 import type { Units } from '@/lib/format/units';
 import type { Runtime } from '@/lib/runtime/createRuntime';
 import type { SystemState } from '@/lib/services/SystemService';
@@ -50,6 +50,10 @@ export function useUnits(): Units {
   return useSettings((settings) => settings.units);
 }
 
+export function useTier(): Tier {
+  return useStore(useRuntime().entitlement, selectTier);
+}
+
 export function useIsUnlocked(feature: ProFeature): boolean {
-  return canUseFeature(useStore(useRuntime().entitlement, selectTier), feature);
+  return canUseFeature(useTier(), feature);
 }

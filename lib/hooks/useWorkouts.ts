@@ -18,7 +18,7 @@ import {
 } from '@/lib/db/history';
 import { getLaps } from '@/lib/db/laps';
 import { getWorkoutData } from '@/lib/db/workoutData';
-import { deleteWorkout, getWorkout, renameWorkout } from '@/lib/db/workouts';
+import { deleteWorkout, getCompletedWorkout, renameWorkout } from '@/lib/db/workouts';
 import { groupByMonth, type MonthGroup } from '@/lib/progress/calendar';
 import type { Lap, Workout, WorkoutData } from '@/lib/workout/types';
 
@@ -63,16 +63,13 @@ export function useWorkout(workoutId: string): UseQueryResult<Workout | null> {
   const { database } = useRuntime();
   return useQuery({
     queryKey: queryKeys.workout(workoutId),
-    queryFn: async () => {
-      const workout = await getWorkout(database, workoutId);
-      return workout?.state === 'completed' ? workout : null;
-    },
+    queryFn: () => getCompletedWorkout(database, workoutId),
   });
 }
 
 export function useLaps(workoutId: string): UseQueryResult<Lap[]> {
   const { database } = useRuntime();
-  return useQuery({ queryKey: [...queryKeys.workout(workoutId), 'laps'], queryFn: () => getLaps(database, workoutId) });
+  return useQuery({ queryKey: queryKeys.laps(workoutId), queryFn: () => getLaps(database, workoutId) });
 }
 
 /** Reads every sample, so the result leaves the cache soon after its screen closes. */

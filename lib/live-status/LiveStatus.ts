@@ -1,6 +1,6 @@
 import type { Quantity } from '@/lib/format/quantities';
 
-export type LiveStatusMetric = Quantity & { label: string };
+type LiveStatusMetric = Quantity & { label: string };
 
 /** All that the lock screen shows, already formatted. The native modules read these fields by name. */
 export interface LiveStatusContent {

@@ -1,6 +1,6 @@
 import { formatWorkoutStatus } from '@/lib/activity/statusText';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
-import type { LiveState } from '@/stores/liveStore';
+import { type LiveState, selectActiveWorkout } from '@/stores/liveStore';
 
 import { createLiveStatusContent } from './createLiveStatusContent';
 import type { LiveStatusContent } from './LiveStatus';
@@ -28,8 +28,9 @@ export function startLiveStatusUpdates({ services, live, settings }: RuntimeCore
   /** Returns null when no call is due. */
   function sendDueUpdate(): Promise<void> | null {
     const liveState = live.getState();
-    const { readings, workout } = liveState;
-    if (!workout || workout.areDevicesReleased) {
+    const { readings } = liveState;
+    const workout = selectActiveWorkout(liveState);
+    if (!workout) {
       if (isEnded) return null;
       isEnded = true;
       lastUpdate = null;

@@ -4,6 +4,7 @@ import type { DeviceEvent, DeviceKind } from '@/lib/bluetooth/types';
 import { getUnfinishedWorkout, type UnfinishedWorkout } from '@/lib/db/checkpoints';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
+import { readLocalTime } from '@/lib/services/Clock';
 import { createWorkout, type WorkoutParameters } from '@/lib/workout/createWorkout';
 import { deriveWorkoutData } from '@/lib/workout/deriveWorkoutData';
 import { LiveLapTracker } from '@/lib/workout/LiveLapTracker';
@@ -40,7 +41,7 @@ export class Recorder {
   private pendingFinish: Promise<string> | null = null;
 
   constructor(
-    private readonly core: RuntimeCore,
+    protected readonly core: RuntimeCore,
     private readonly hooks: RecorderHooks,
   ) {}
 
@@ -88,7 +89,7 @@ export class Recorder {
     if (this.hasUnfinishedWorkout()) return;
     const { clock, system } = this.core.services;
     const nowMs = clock.getMonotonicMs();
-    const identity = { id: system.createUuid(), startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec() };
+    const identity = { id: system.createUuid(), ...readLocalTime(clock) };
     const workout = createWorkout({ ...options, ...identity, treadmillId: null, hrId: null });
     if (this.sensors.connectedIds.treadmill === null) this.hooks.disconnectDevice('treadmill');
     this.sensors.treadmill.rebaseCounters(nowMs);

@@ -12,10 +12,11 @@ import { backfillBestEfforts } from '@/lib/progress/backfillBestEfforts';
 import type { Recorder } from '@/lib/recorder/Recorder';
 import type { Services } from '@/lib/services/Services';
 import type { ReadonlyStore } from '@/lib/services/types';
+import { selectActiveWorkout } from '@/stores/liveStore';
 
 import { createRuntimeCore, type RuntimeCore } from './createRuntimeCore';
 
-export interface LaunchState {
+interface LaunchState {
   status: 'loading' | 'ready' | 'failed';
   error?: unknown;
 }
@@ -34,9 +35,8 @@ export interface Runtime extends RuntimeCore {
 
 function subscribeToLifecycle({ services, live, devices, recorder }: Runtime): void {
   const { clock, system } = services;
-  const updateDeviceUse = (): void => {
-    const { workout } = live.getState();
-    devices.setEnabled(system.state.getState().isForeground || (workout !== null && !workout.areDevicesReleased));
+  const updateDevicesEnabled = (): void => {
+    devices.setEnabled(system.state.getState().isForeground || selectActiveWorkout(live.getState()) !== null);
   };
   clock.subscribeToTicks(() => {
     recorder.advanceClock();
@@ -45,14 +45,14 @@ function subscribeToLifecycle({ services, live, devices, recorder }: Runtime): v
   system.state.subscribe((state, previous) => {
     if (state.isForeground === previous.isForeground) return;
     recorder.flushSamples();
-    updateDeviceUse();
+    updateDevicesEnabled();
     devices.advanceClock();
   });
   live.subscribe((state, previous) => {
-    updateDeviceUse();
+    updateDevicesEnabled();
     if (previous.workout && !state.workout) devices.restoreAutoConnect();
   });
-  updateDeviceUse();
+  updateDevicesEnabled();
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -88,7 +88,7 @@ export function createRuntime(services: Services): Runtime {
     exportQueue.startProcessing();
     launchState.setState({ status: 'ready' });
     // Trends marks best efforts as incomplete until a later launch finishes a failed backfill.
-    backfillBestEfforts(core).catch(() => undefined);
+    backfillBestEfforts(core).catch((error) => console.warn('Failed to backfill best efforts', error));
   }
 
   const runtime: Runtime = {

@@ -5,7 +5,7 @@ import { selectTier } from '@/stores/entitlementStore';
 
 import type { Runtime } from './createRuntime';
 
-export type StartBlocker = 'unfinishedWorkout' | 'startLimit';
+type StartBlocker = 'unfinishedWorkout' | 'startLimit';
 
 /** Reads only cached state, so the store never delays Start. */
 export function findStartBlocker({ recorder, startLog, entitlement, services }: Runtime): StartBlocker | null {

@@ -1,3 +1,5 @@
+import type { LocalStart } from '@/lib/workout/localTime';
+
 import type { Unsubscribe } from './types';
 
 export interface Clock {
@@ -8,4 +10,8 @@ export interface Clock {
   getUtcOffsetSec(): number;
   /** Calls `listener` a few times a second. The system may suspend ticks for any length of time. */
   subscribeToTicks(listener: () => void): Unsubscribe;
+}
+
+export function readLocalTime(clock: Clock): LocalStart {
+  return { startedAt: clock.getEpochMs(), utcOffsetSec: clock.getUtcOffsetSec() };
 }

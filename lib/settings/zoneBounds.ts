@@ -1,4 +1,4 @@
-import { MISSING_VALUE } from '@/lib/format/quantities';
+import { formatHeartRateRange, MISSING_VALUE } from '@/lib/format/quantities';
 import { parseDecimal } from '@/lib/input/parseDecimal';
 import { computeZoneBoundsBpm } from '@/lib/workout/zones';
 
@@ -27,5 +27,5 @@ export function describeZoneRange(fields: readonly ZoneField[], index: number, m
   const { bound } = fields[index];
   if (bound === null) return MISSING_VALUE;
   const [startBpm, nextStartBpm] = computeZoneBoundsBpm({ maxHr, bounds: [bound, fields[index + 1]?.bound ?? bound] });
-  return nextStartBpm > startBpm ? `${startBpm}–${nextStartBpm - 1} bpm` : `${startBpm}+ bpm`;
+  return formatHeartRateRange(startBpm, nextStartBpm);
 }

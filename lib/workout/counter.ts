@@ -1,5 +1,5 @@
 /** A counter may rise by `base + perSec` × the seconds since it last changed. */
-export interface RiseLimit {
+interface RiseLimit {
   base: number;
   perSec: number;
 }

@@ -16,6 +16,11 @@ export function createDefaultTitle(workout: LocalStart & { sport: Sport }): stri
   return `${hour < 17 ? 'Afternoon' : 'Evening'} ${workout.sport}`;
 }
 
+/** Collapses whitespace. Blank `text` gives the default title. */
+export function normalizeTitle(text: string, workout: Workout): string {
+  return text.trim().replace(/\s+/g, ' ') || createDefaultTitle(workout);
+}
+
 export function createWorkout(parameters: WorkoutParameters): Workout {
   return {
     ...parameters,

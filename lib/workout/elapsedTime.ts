@@ -14,7 +14,7 @@ export interface ElapsedTime {
   isElapsedAscending: boolean;
 }
 
-export interface ElapsedChange {
+interface ElapsedChange {
   /** `leap`: a console that had read only 0 was hiding an earlier total. */
   type: 'none' | 'step' | 'reset' | 'leap';
   /** How long the timer ran since it was last read. */

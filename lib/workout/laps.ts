@@ -16,7 +16,7 @@ export interface TrackPosition {
   distanceM: number;
 }
 
-export interface LapBoundary extends TrackPosition {
+interface LapBoundary extends TrackPosition {
   trigger: LapTrigger;
 }
 

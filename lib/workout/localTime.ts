@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
 
+export const MAX_UTC_OFFSET_SEC = 18 * 3600;
+
 /** An instant with the UTC offset that applied where and when it happened. */
 export interface LocalStart {
   startedAt: number;
@@ -12,7 +14,7 @@ export function getWallClockDate({ startedAt, utcOffsetSec }: LocalStart): Date 
 }
 
 /** Noon of the local calendar day, in the phone's current time zone, for date-fns's calendar functions. */
-export function getCalendarDay(start: LocalStart): Date {
+function getCalendarDay(start: LocalStart): Date {
   const date = getWallClockDate(start);
   return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), 12);
 }

@@ -1,4 +1,4 @@
-import type { TrackPoint, WorkoutTotals } from './types';
+import type { TrackPoint, Workout, WorkoutTotals } from './types';
 import { computeZoneIndex, ZONE_COUNT, type ZoneConfig } from './zones';
 
 /** An energy counter that is still 0 after this distance is not implemented by the treadmill. */
@@ -6,6 +6,11 @@ const ZERO_ENERGY_LIMIT_M = 500;
 
 export function resolveKcal(kcal: number | null, distanceM: number): number | null {
   return kcal === 0 && distanceM >= ZERO_ENERGY_LIMIT_M ? null : kcal;
+}
+
+/** Without a treadmill, a distance of 0 was never measured. */
+export function hasDistance({ distanceM, treadmillId }: Workout): boolean {
+  return distanceM > 0 || treadmillId !== null;
 }
 
 export function computeAverageHr(points: readonly TrackPoint[], startIndex: number, endIndex: number): number | null {

@@ -6,14 +6,14 @@ const INTERVAL_DURATION_SEC = 60;
 const MAX_HEART_RATE = 300;
 
 /** At most a minute of timer time, with no pause inside. `distanceM` and `kcal` are its increases. */
-export interface HealthInterval extends TimeRange {
+interface HealthInterval extends TimeRange {
   distanceM: number;
   kcal: number;
   heartRates: { offsetSec: number; hr: number }[];
 }
 
 /** What both health stores receive. Times are seconds since the workout's `startedAt`. */
-export interface HealthSession extends TimeRange {
+interface HealthSession extends TimeRange {
   pauses: TimeRange[];
   intervals: HealthInterval[];
 }
