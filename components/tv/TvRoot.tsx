@@ -5,6 +5,7 @@ import { useLiveState } from '@/lib/hooks/useRuntime';
 import type { Runtime } from '@/lib/runtime/createRuntime';
 
 import { useTvLayout } from './hooks';
+import { TvErrorBoundary } from './TvErrorBoundary';
 import { TvFinishedView } from './TvFinishedView';
 import { TvFrame, type TvScaleProps } from './TvFrame';
 import { TvIdleView } from './TvIdleView';
@@ -23,7 +24,13 @@ function TvDashboard({ scale }: TvScaleProps): ReactElement {
 export function TvRoot({ runtime }: { runtime: Runtime }): ReactElement {
   return (
     <RuntimeProvider runtime={runtime}>
-      <TvFrame>{(scale) => <TvDashboard scale={scale} />}</TvFrame>
+      <TvFrame>
+        {(scale) => (
+          <TvErrorBoundary scale={scale}>
+            <TvDashboard scale={scale} />
+          </TvErrorBoundary>
+        )}
+      </TvFrame>
     </RuntimeProvider>
   );
 }
