@@ -23,7 +23,8 @@ export function TextField({ label, suffix, hint, error, className, ...props }: T
         <TextInput
           aria-label={label}
           className={mergeClasses(
-            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-base text-foreground placeholder:text-muted-foreground',
+            // `text-base` adds a line height, which iOS puts wholly above a field's text.
+            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-[1rem] text-foreground placeholder:text-muted-foreground',
             error ? 'border-destructive-text' : 'border-input',
           )}
           {...props}
