@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { DiscardChangesDialog } from '@/components/shell/DiscardChanges';
 import { Button } from '@/components/ui/button';
@@ -71,15 +71,12 @@ export function NumberDialog({
   description,
   ...form
 }: NumberFormProps & { title: string; description: string }): ReactElement {
-  // A ref, because the dialog's Android Back handler keeps the `onClose` of its first render.
-  const draftText = useRef(form.initialText);
-  const [restoredText, setRestoredText] = useState(form.initialText);
+  const [draftText, setDraftText] = useState(form.initialText);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {
-    if (draftText.current === form.initialText) return form.onClose();
-    setRestoredText(draftText.current);
-    setIsConfirmingDiscard(true);
+    if (draftText === form.initialText) form.onClose();
+    else setIsConfirmingDiscard(true);
   }
 
   if (isConfirmingDiscard) {
@@ -87,7 +84,7 @@ export function NumberDialog({
   }
   return (
     <Dialog title={title} description={description} onClose={requestClose}>
-      <NumberForm {...form} initialText={restoredText} onEdit={(text) => (draftText.current = text)} />
+      <NumberForm {...form} initialText={draftText} onEdit={setDraftText} />
     </Dialog>
   );
 }
