@@ -138,6 +138,14 @@ test('keeps the workout, paused, when Finish cannot write', async () => {
   expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 12, distanceM: 36 });
 });
 
+test('makes one lap of a double tap across a second boundary', async () => {
+  await driver.runSeconds(10);
+  phone.runtime.recorder.markLap();
+  await driver.runSeconds(1);
+  phone.runtime.recorder.markLap();
+  expect((await driver.finishWorkout()).workout.lapMarksSec).toEqual([10]);
+});
+
 test('makes one workout of a double tap on Start and on Finish', async () => {
   expect(startWorkout(phone.runtime)).toBe('unfinishedWorkout');
   const { recorder } = phone.runtime;

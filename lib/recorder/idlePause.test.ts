@@ -87,6 +87,16 @@ test('follows the heart rate until the belt has moved', async () => {
   expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 400, distanceM: 0, kcal: null });
 });
 
+test.each([[['treadmill', 'hr']], [['treadmill']], [['hr']]])(
+  'keeps recording when the runner continues without the first of %p',
+  async (kinds) => {
+    const driver = await recordFiveMinutes(kinds);
+    driver.phone.runtime.devices.disconnectDevice(kinds[0]);
+    await driver.runSeconds(2400);
+    expect((await driver.finishWorkout()).workout).toMatchObject({ durationSec: 2700, idleRanges: [] });
+  },
+);
+
 test('never pauses a workout without devices', async () => {
   const driver = await recordFiveMinutes([]);
   driver.phone.clock.advanceTime(3_600_000);

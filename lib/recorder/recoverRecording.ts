@@ -25,7 +25,7 @@ export function recoverRecording(
 
   const recording = new Recording(workout, checkpoint.recording, [...samples], sensors, checkpoint.startMs + offsetMs);
   const isOtherTreadmill = (sensors.connectedIds.treadmill ?? workout.treadmillId) !== workout.treadmillId;
-  if (!isOtherTreadmill) {
+  if (!isOtherTreadmill && recording.state.usedDevices.includes('treadmill')) {
     sensors.treadmill = new TreadmillSensor(workout.treadmillId);
     sensors.treadmill.restoreCounters(checkpoint.counters, checkpoint.monotonicMs, offsetMs);
     // The console may have been cleared between the launch and the tap on Resume.

@@ -70,6 +70,18 @@ test('counts a long run that began after a crash', async () => {
   expect((await resumeAndFinish(driver)).workout).toMatchObject({ durationSec: 2110, distanceM: 6300 });
 });
 
+test('credits nothing from a treadmill that the runner had continued without', async () => {
+  const driver = await WorkoutDriver.createDriver();
+  await driver.runSeconds(2);
+  startWorkout(driver.phone.runtime);
+  await driver.runSeconds(100);
+  driver.phone.runtime.devices.disconnectDevice('treadmill');
+  await driver.runSeconds(100);
+  await driver.phone.launchApp();
+  await driver.runSeconds(5);
+  expect((await resumeAndFinish(driver)).workout.distanceM).toBe(300);
+});
+
 test('resumes a paused workout from now', async () => {
   const { workout } = await resumeAndFinish(await recordUntilCrash({ downtimeSec: 40, isPaused: true }));
   expect(workout).toMatchObject({ durationSec: 60, distanceM: 177 });

@@ -8,6 +8,8 @@ import type { Silence } from './TreadmillSensor';
 import type { Sample, Workout, WorkoutState } from './types';
 
 const IDLE_TIMEOUT_SEC = 30 * 60;
+/** The two taps of a double tap may fall into consecutive seconds. */
+const MIN_INTERVAL_SEC = 2;
 const RELEASE_TIMEOUT_SEC = 4 * 3600;
 
 /** `idle` and `belt` end by themselves when the belt moves. */
@@ -98,8 +100,13 @@ export class Recording {
     this.workout.hrId = connectedIds.hr ?? this.workout.hrId;
   }
 
+  /** The absence of a device that the runner continues without is neither a drop nor idleness. */
   removeDevice(kind: DeviceKind): void {
-    this.state.usedDevices = this.state.usedDevices.filter((usedKind) => usedKind !== kind);
+    const { state } = this;
+    state.usedDevices = state.usedDevices.filter((usedKind) => usedKind !== kind);
+    if (kind !== (state.hasBeltMoved ? 'treadmill' : 'hr')) return;
+    state.hasBeltMoved = false;
+    state.lastActiveSec = null;
   }
 
   /** Emits every sample that is due. Idempotent. */
@@ -151,7 +158,8 @@ export class Recording {
   markLap(): void {
     const t = this.track.points.at(-1)?.t;
     const { lapMarksSec } = this.workout;
-    if (!this.state.pause && t !== undefined && t !== lapMarksSec.at(-1)) lapMarksSec.push(t);
+    if (!this.state.pause && t !== undefined && t - (lapMarksSec.at(-1) ?? -Infinity) >= MIN_INTERVAL_SEC)
+      lapMarksSec.push(t);
   }
 
   /**
