@@ -78,6 +78,26 @@ describe('distance', () => {
     expect(evaluateInput({ sport: 'walk' }, { workout, units: 'mi' }).result.preview.distanceM).toBe(5500);
   });
 
+  test.each([
+    ['a constant speed', () => ({}), '6', 4000],
+    ['a stopped belt at the end', (t) => t > 1200 && { speedMps: 0, distanceM: 3600 }, '4', 4000],
+    ['a drop at the end', (t) => t > 600 && { ...NO_TREADMILL, gap: true }, '4.8', 3300],
+    ['no treadmill', () => NO_TREADMILL, '6', 4000],
+    ['a treadmill that reported no movement', () => ({ speedMps: 0, distanceM: 0 }), '6', 4000],
+  ])(
+    'with %s, an untouched entered distance follows a trim and its removal',
+    (_, getOverrides, distanceText, expectedM) => {
+      const samples = createSamples(getOverrides);
+      const { workout } = deriveCorrectedData({ distanceText }, { samples });
+      const trimmed = evaluateInput({ endTrimText: '10' }, { workout, samples });
+      expect(trimmed.distanceText).toBe((expectedM / 1000).toFixed(2));
+      expect(trimmed.result.preview.distanceM).toBe(expectedM);
+      expect(evaluateInput({ endTrimText: '' }, { workout: trimmed.result.preview, samples }).result.preview).toEqual(
+        workout,
+      );
+    },
+  );
+
   test('an emptied field returns to the recorded distance', () => {
     const { workout } = deriveCorrectedData({ distanceText: '6' });
     expect(evaluateInput({ distanceText: ' ' }, { workout }).result.preview.correction).toBeNull();
@@ -87,7 +107,7 @@ describe('distance', () => {
     [{ distanceText: '5000' }, 'km', 'Enter at most 15.00 kilometres'],
     [{ distanceText: '10' }, 'mi', 'Enter at most 9.32 miles'],
     [{ distanceText: '0' }, 'km', 'Enter at least 0.01 km'],
-    [{ endTrimText: '25' }, 'km', 'Enter at most 2.50 kilometres'],
+    [{ endTrimText: '25', distanceText: '6' }, 'km', 'Enter at most 2.50 kilometres'],
   ])('refuses %j in %s', (input, units, expectedError) => {
     const { workout } = deriveCorrectedData({ distanceText: '6' });
     const { errors, result } = evaluateInput(input, { workout, units });

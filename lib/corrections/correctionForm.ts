@@ -5,9 +5,9 @@ import { METERS_PER_UNIT, type Units } from '@/lib/format/units';
 import { parseDecimal, type ParseResult } from '@/lib/input/parseDecimal';
 import { parseDuration } from '@/lib/input/parseDuration';
 import { deriveWorkoutData } from '@/lib/workout/deriveWorkoutData';
-import { MAX_AVERAGE_SPEED_MPS } from '@/lib/workout/scaleTrack';
+import { MAX_AVERAGE_SPEED_MPS, projectDistance } from '@/lib/workout/scaleTrack';
 import { excludeRanges } from '@/lib/workout/track';
-import type { Sample, Sport, TimeRange, Workout } from '@/lib/workout/types';
+import type { Sample, Sport, TimeRange, TrackPoint, Workout, WorkoutData } from '@/lib/workout/types';
 
 import { applyCorrection, type CorrectionValues } from './correctWorkout';
 
@@ -77,32 +77,41 @@ function parseDistance(text: string, units: Units, durationSec: number): ParseRe
   return parseDecimal(text, schema);
 }
 
+/** The distance entered in an earlier correction, changed in proportion to the trim that keeps `keptPoints`. */
+function projectStoredDistance(workout: Workout, samples: readonly Sample[], keptPoints: TrackPoint[]): number | null {
+  const { correction } = workout;
+  if (!correction?.distanceM) return null;
+  const { points } = deriveWorkoutData({ ...workout, correction: { ...correction, distanceM: null } }, samples);
+  return projectDistance(points, correction.distanceM, keptPoints) || null;
+}
+
 export function evaluateCorrectionForm(
   workout: Workout,
   samples: readonly Sample[],
   input: CorrectionInput,
   units: Units,
 ): CorrectionFormState {
-  const derivePreview = (values: CorrectionValues): Workout =>
-    deriveWorkoutData(applyCorrection(workout, values), samples).workout;
+  const derivePreview = (values: CorrectionValues): WorkoutData =>
+    deriveWorkoutData(applyCorrection(workout, values), samples);
   const countedSamples = excludeRanges(samples, workout.idleRanges);
   const startTrim = parseTrim(input.startTrimText, countedSamples.length);
   const endTrim = parseTrim(input.endTrimText, countedSamples.length - (startTrim.value ?? 0));
   const keptRange = findKeptRange(countedSamples, startTrim.value ?? 0, endTrim.value ?? 0);
-  const trimmedWorkout = derivePreview({ sport: input.sport, keptRange, distanceM: null });
+  const trimValues = { sport: input.sport, keptRange, distanceM: null };
+  const { workout: trimmedWorkout, points } = derivePreview(trimValues);
 
-  const storedDistanceM = workout.correction?.distanceM ?? null;
-  const currentDistanceM = storedDistanceM ?? trimmedWorkout.distanceM;
+  const distance =
+    input.distanceText === null
+      ? { value: projectStoredDistance(workout, samples, points), error: null }
+      : parseDistance(input.distanceText, units, trimmedWorkout.durationSec);
+  const currentDistanceM = distance.value ?? trimmedWorkout.distanceM;
   const distanceText =
     input.distanceText ?? (currentDistanceM > 0 ? formatDistance(currentDistanceM, units).value : '');
-  // The limit also applies to a distance that was entered earlier, since a trim shortens its time.
-  const isRecordedDistance = input.distanceText === null && storedDistanceM === null;
-  const distance = parseDistance(isRecordedDistance ? '' : distanceText, units, trimmedWorkout.durationSec);
 
   const errors = { startTrim: startTrim.error, endTrim: endTrim.error, distance: distance.error };
   const state = { errors, distanceText, recordedDistanceM: trimmedWorkout.distanceM };
   if (Object.values(errors).some((error) => error !== null)) return { ...state, result: null };
-  const distanceM = input.distanceText === null ? storedDistanceM : distance.value;
-  const values = { sport: input.sport, keptRange, distanceM };
-  return { ...state, result: { values, preview: distanceM === null ? trimmedWorkout : derivePreview(values) } };
+  const values = { ...trimValues, distanceM: distance.value };
+  const preview = distance.value === null ? trimmedWorkout : derivePreview(values).workout;
+  return { ...state, result: { values, preview } };
 }

@@ -11,12 +11,15 @@ function isUnmeasured(points: readonly TrackPoint[], index: number): boolean {
   return speedMps === null && distanceM - getDistanceAt(points, index) < MIN_BELT_SPEED_MPS;
 }
 
-/** Gives the missing distance to the seconds without a treadmill, at no more than the workout's average speed. */
-function fillUnmeasuredSeconds(points: readonly TrackPoint[], totalM: number): readonly TrackPoint[] {
+/** The speed that gives the missing distance to the seconds without a treadmill, up to the workout's average speed. */
+function computeFillSpeedMps(points: readonly TrackPoint[], totalM: number): number {
   const missingM = totalM - getDistanceAt(points, points.length);
   const unmeasuredCount = points.filter((_, index) => isUnmeasured(points, index)).length;
-  if (missingM <= 0 || unmeasuredCount === 0) return points;
-  const fillSpeedMps = Math.min(missingM / unmeasuredCount, totalM / points.length);
+  return missingM > 0 && unmeasuredCount > 0 ? Math.min(missingM / unmeasuredCount, totalM / points.length) : 0;
+}
+
+function fillUnmeasuredSeconds(points: readonly TrackPoint[], fillSpeedMps: number): readonly TrackPoint[] {
+  if (fillSpeedMps === 0) return points;
   let filledM = 0;
   return points.map((point, index) => {
     const isFilled = isUnmeasured(points, index);
@@ -25,14 +28,18 @@ function fillUnmeasuredSeconds(points: readonly TrackPoint[], totalM: number): r
   });
 }
 
+function canCoverDistance(points: readonly TrackPoint[], totalM: number): boolean {
+  const movingSec = points.filter(({ distanceM }, index) => distanceM > getDistanceAt(points, index)).length;
+  return totalM <= movingSec * MAX_AVERAGE_SPEED_MPS;
+}
+
 /**
  * Scales distance and speed by one factor, so that the track ends at exactly `totalM`.
  * If the belt moved for too few seconds to cover `totalM`, the speed is constant instead.
  */
 export function scaleTrack(recordedPoints: readonly TrackPoint[], totalM: number): TrackPoint[] {
-  const points = fillUnmeasuredSeconds(recordedPoints, totalM);
-  const movingSec = points.filter(({ distanceM }, index) => distanceM > getDistanceAt(points, index)).length;
-  if (totalM > movingSec * MAX_AVERAGE_SPEED_MPS) {
+  const points = fillUnmeasuredSeconds(recordedPoints, computeFillSpeedMps(recordedPoints, totalM));
+  if (!canCoverDistance(points, totalM)) {
     const speedMps = totalM / points.length;
     return points.map((point, index) => ({ ...point, speedMps, distanceM: totalM * ((index + 1) / points.length) }));
   }
@@ -42,4 +49,18 @@ export function scaleTrack(recordedPoints: readonly TrackPoint[], totalM: number
     speedMps: point.speedMps === null ? null : totalM * (point.speedMps / unscaledM),
     distanceM: totalM * (point.distanceM / unscaledM),
   }));
+}
+
+/** The distance of `targetPoints` under the scaling by which `scaleTrack` brings `sourcePoints` to `totalM`. */
+export function projectDistance(
+  sourcePoints: readonly TrackPoint[],
+  totalM: number,
+  targetPoints: readonly TrackPoint[],
+): number {
+  const fillSpeedMps = computeFillSpeedMps(sourcePoints, totalM);
+  const [source, target] = [sourcePoints, targetPoints].map((points) => fillUnmeasuredSeconds(points, fillSpeedMps));
+  const ratio = canCoverDistance(source, totalM)
+    ? getDistanceAt(target, target.length) / getDistanceAt(source, source.length)
+    : target.length / source.length;
+  return ratio === 1 ? totalM : Math.round(totalM * ratio * 100) / 100;
 }
