@@ -233,7 +233,7 @@ export class Recording {
   private appendSample(sample: Sample): void {
     this.samples.push(sample);
     this.state.hasUnsampledTotals = false;
-    if (this.state.pause?.reason !== 'idle') appendToTrack(this.track, sample);
+    if (this.state.pause?.reason !== 'idle') appendToTrack(this.track, [sample]);
   }
 
   private markBeltActive(t: number): void {

@@ -100,7 +100,8 @@ function computeActiveSpanSec(points: readonly TrackPoint[]): number {
 function computeShortestDurations(points: readonly TrackPoint[], initialDistanceM: number): number[] {
   const counterM = [initialDistanceM, ...points.map(({ distanceM }) => distanceM)];
   const speedBounds = computeSpeedBounds(points, counterM);
-  const confirmedM = speedBounds.lowerM[points.length];
+  const { lowerM, upperM } = speedBounds;
+  const confirmedM = lowerM[points.length];
   return EFFORT_DISTANCES.map(({ distanceM }) => {
     const isCounted = counterM[points.length] - initialDistanceM + EPSILON_M >= distanceM;
     if (!isCounted || confirmedM < distanceM * (1 - SPEED_TOLERANCE)) return Infinity;
@@ -109,8 +110,12 @@ function computeShortestDurations(points: readonly TrackPoint[], initialDistance
     const findCounterStart = createStartFinder({ lowerM: counterM, upperM: counterM }, distanceM);
     const findSpeedStart = createStartFinder(speedBounds, distanceM);
     let shortestSec = Infinity;
+    let windowSec = Infinity;
     for (let endSec = 1; endSec <= points.length; endSec += 1) {
+      // An effort can be shorter only if the last `windowSec` seconds cover the distance, which is cheap to test.
+      if (lowerM[endSec] - distanceM + EPSILON_M < upperM[endSec > windowSec ? endSec - windowSec : 0]) continue;
       shortestSec = Math.min(shortestSec, endSec - Math.min(findSpeedStart(endSec), findCounterStart(endSec)));
+      windowSec = Math.ceil(shortestSec);
     }
     return shortestSec;
   });

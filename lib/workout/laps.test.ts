@@ -68,12 +68,22 @@ test('gives laps of at least a second that sum to the totals', () => {
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
+test('builds the same track from all samples at once as from one at a time', () => {
+  const property = fc.property(workoutArbitrary, ({ speeds, resolutionM }) => {
+    const samples = createSamples(speeds, resolutionM);
+    const track = buildTrack([], []);
+    for (const sample of samples) appendToTrack(track, [sample]);
+    expect(buildTrack(samples, [])).toEqual(track);
+  });
+  fc.assert(property, { seed: 1, numRuns: 50 });
+});
+
 test('shows live, at each second, the lap that the whole track gives', () => {
   const property = fc.property(workoutArbitrary, ({ speeds, resolutionM, lapDistanceM, lapMarksSec }) => {
     const track = buildTrack([], []);
     const tracker = new LiveLapTracker();
     return createSamples(speeds, resolutionM).every((sample) => {
-      appendToTrack(track, sample);
+      appendToTrack(track, [sample]);
       const rules = { lapDistanceM, lapMarksSec: lapMarksSec.filter((t) => t <= sample.t) };
       const boundaries = findLapBoundaries(track.points, rules, TRACK_START);
       const { index, durationSec } = tracker.measureLaps(track, rules, sample.distanceM).currentLap;
@@ -88,7 +98,7 @@ test('measures live the intervals that computeLaps gives at Finish', () => {
     const track = buildTrack([], []);
     const tracker = new LiveLapTracker();
     for (const sample of createSamples(speeds, resolutionM)) {
-      appendToTrack(track, sample);
+      appendToTrack(track, [sample]);
       const rules = { lapDistanceM, lapMarksSec: lapMarksSec.filter((t) => t < sample.t) };
       const { intervals } = tracker.measureLaps(track, rules, sample.distanceM);
       const [last, current] = computeLaps(track.points, createIntervalRules(rules))

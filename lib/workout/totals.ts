@@ -32,7 +32,9 @@ export function computeTotals(points: readonly TrackPoint[], zones: ZoneConfig):
   let hasIncline = false;
   let kcal: number | null = null;
   let maxHr: number | null = null;
-  for (const point of points) {
+  const zoneIndexesByHr: number[] = [];
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
     if (point.inclinePct !== null) {
       hasIncline = true;
       if (point.inclinePct > 0) elevationGainM += (point.inclinePct / 100) * (point.distanceM - distanceM);
@@ -41,7 +43,7 @@ export function computeTotals(points: readonly TrackPoint[], zones: ZoneConfig):
     kcal = point.kcal ?? kcal;
     if (point.hr !== null) {
       if (maxHr === null || point.hr > maxHr) maxHr = point.hr;
-      zoneDurationsSec[computeZoneIndex(point.hr, zones)] += 1;
+      zoneDurationsSec[(zoneIndexesByHr[point.hr] ??= computeZoneIndex(point.hr, zones))] += 1;
     }
   }
   return {

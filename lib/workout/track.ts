@@ -19,38 +19,43 @@ export function getDistanceAt(points: readonly TrackPoint[], timerSec: number): 
  * Spreads a counter step over the seconds since the previous one, in proportion to speed.
  * What the known speeds do not explain goes evenly to the seconds without a speed, such as a drop.
  */
-function spreadDistanceStep(points: TrackPoint[], startIndex: number, totalM: number): void {
+function spreadDistanceStep(points: TrackPoint[], startIndex: number, endIndex: number): void {
+  const totalM = getDistanceAt(points, endIndex);
   let distanceM = getDistanceAt(points, startIndex);
   const stepM = totalM - distanceM;
   let integratedM = 0;
   let unknownCount = 0;
-  for (let index = startIndex; index < points.length; index += 1) {
+  for (let index = startIndex; index < endIndex; index += 1) {
     const { speedMps } = points[index];
     if (speedMps === null) unknownCount += 1;
     else integratedM += speedMps;
   }
   const unknownSpeedMps = unknownCount > 0 ? Math.max(0, stepM - integratedM) / unknownCount : 0;
   const weightSum = integratedM + unknownSpeedMps * unknownCount;
-  const lastIndex = points.length - 1;
-  for (let index = startIndex; index < lastIndex; index += 1) {
-    const share =
-      weightSum > 0 ? (points[index].speedMps ?? unknownSpeedMps) / weightSum : 1 / (points.length - startIndex);
+  for (let index = startIndex; index < endIndex - 1; index += 1) {
+    const share = weightSum > 0 ? (points[index].speedMps ?? unknownSpeedMps) / weightSum : 1 / (endIndex - startIndex);
     distanceM = Math.min(totalM, distanceM + stepM * share);
     points[index].distanceM = distanceM;
   }
-  points[lastIndex].distanceM = totalM;
 }
 
-/** Amortised O(1): each point is spread at most `MIN_STEP_DURATION_SEC` times. */
-export function appendToTrack(track: Track, sample: Sample): void {
+/** Spreads each point once a call, and at most `MIN_STEP_DURATION_SEC` times over all calls. */
+export function appendToTrack(track: Track, samples: readonly Sample[]): void {
   const { points } = track;
-  const { t, speedMps, inclinePct, kcal, hr, gap } = sample;
-  const distanceM = getDistanceAt(points, points.length);
-  points.push({ t, speedMps, inclinePct, distanceM, kcal, hr, gap });
-  if (sample.distanceM !== null && sample.distanceM > distanceM) {
-    spreadDistanceStep(points, track.stepStartIndex, sample.distanceM);
-    if (points.length - track.stepStartIndex >= MIN_STEP_DURATION_SEC) track.stepStartIndex = points.length;
+  let distanceM = getDistanceAt(points, points.length);
+  let stepEndIndex = 0;
+  for (let index = 0; index < samples.length; index += 1) {
+    const { t, speedMps, inclinePct, distanceM: counterM, kcal, hr, gap } = samples[index];
+    if (counterM !== null && counterM > distanceM) {
+      distanceM = counterM;
+      stepEndIndex = points.length + 1;
+    }
+    points.push({ t, speedMps, inclinePct, distanceM, kcal, hr, gap });
+    if (stepEndIndex - track.stepStartIndex < MIN_STEP_DURATION_SEC) continue;
+    spreadDistanceStep(points, track.stepStartIndex, stepEndIndex);
+    track.stepStartIndex = stepEndIndex;
   }
+  if (stepEndIndex > track.stepStartIndex) spreadDistanceStep(points, track.stepStartIndex, stepEndIndex);
 }
 
 export function excludeRanges(samples: readonly Sample[], ranges: readonly TimeRange[]): readonly Sample[] {
@@ -62,7 +67,7 @@ export function excludeRanges(samples: readonly Sample[], ranges: readonly TimeR
 
 export function buildTrack(samples: readonly Sample[], excludedRanges: readonly TimeRange[]): Track {
   const track: Track = { points: [], stepStartIndex: 0 };
-  for (const sample of excludeRanges(samples, excludedRanges)) appendToTrack(track, sample);
+  appendToTrack(track, excludeRanges(samples, excludedRanges));
   return track;
 }
 
