@@ -16,7 +16,8 @@ class DeflatedEntry extends ZipPassThrough {
   compression = DEFLATE_METHOD;
 
   protected process(bytes: Uint8Array): void {
-    this.ondata(null, deflateSync(bytes, { level: 1 }), true);
+    // Compression would triple the export's time. Java's ZipInputStream rejects a streamed entry that is not DEFLATE.
+    this.ondata(null, deflateSync(bytes, { level: 0 }), true);
   }
 }
 
