@@ -8,12 +8,17 @@ import { BackButton, navigateBack } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { SectionCard } from '@/components/summary/SectionCard';
 import { Button } from '@/components/ui/button';
+import { ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StatGrid } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { createCorrectionInput, evaluateCorrectionForm } from '@/lib/corrections/correctionForm';
-import { formatDistance, joinQuantity } from '@/lib/format/quantities';
+import {
+  computeIdleDurationSec,
+  createCorrectionInput,
+  evaluateCorrectionForm,
+} from '@/lib/corrections/correctionForm';
+import { formatDistance, formatDuration, joinQuantity } from '@/lib/format/quantities';
 import { useCorrectWorkout } from '@/lib/hooks/useCorrections';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import type { Sample, Workout } from '@/lib/workout/types';
@@ -92,6 +97,16 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
         value={input.sport}
         onChange={(sport) => setInput({ ...input, sport })}
       />
+      {workout.idleRanges.length > 0 && (
+        <ListSection>
+          <SwitchRow
+            label="Count idle time"
+            description={`Adds ${formatDuration(computeIdleDurationSec(workout, samples)).spoken} in which Stillmile saw no movement. Then trim it, and enter the console’s distance.`}
+            isOn={input.countsIdleTime}
+            onChange={(countsIdleTime) => setInput({ ...input, countsIdleTime })}
+          />
+        </ListSection>
+      )}
       <View className="gap-1.5">
         <View className="flex-row flex-wrap gap-4">
           {TRIM_FIELDS.map(({ name, label }) => (

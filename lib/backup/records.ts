@@ -48,6 +48,7 @@ const workoutRecordSchema = localStartSchema.extend({
   idleRanges: z.array(timeRangeSchema),
   correction: z
     .object({
+      countsIdleTime: z.boolean().default(false),
       keptRange: timeRangeSchema.nullable(),
       distanceM: z.number().min(0).max(MAX_DISTANCE_M).nullable(),
       recordedSport: sportSchema,

@@ -21,7 +21,7 @@ const WALK = { sport: 'walk', keptRange: null, distanceM: null };
 const sumField = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
 
 const segmentArbitrary = fc.record({
-  kind: fc.constantFrom('moving', 'moving', 'stopped', 'dropped', 'paused'),
+  kind: fc.constantFrom('moving', 'moving', 'stopped', 'dropped', 'paused', 'idle'),
   durationSec: fc.integer({ min: 1, max: 120 }),
   speedMps: fc.integer({ min: 1, max: 5 }),
   inclinePct: fc.integer({ min: -2, max: 10 }),
@@ -30,10 +30,11 @@ const segmentArbitrary = fc.record({
 function createRecording(segments, counterStepM) {
   const samples = [];
   const lapMarksSec = [];
+  const idleRanges = [];
   let [t, totalM] = [0, 0];
   for (const { kind, durationSec, inclinePct, ...segment } of segments) {
-    const speedMps = kind === 'stopped' ? 0 : segment.speedMps;
-    const gap = kind === 'dropped';
+    const speedMps = kind === 'stopped' || kind === 'idle' ? 0 : segment.speedMps;
+    const gap = kind === 'dropped' || kind === 'idle';
     for (let second = 0; second < durationSec; second += 1) {
       t += 1;
       if (kind === 'paused') continue;
@@ -44,16 +45,19 @@ function createRecording(segments, counterStepM) {
       samples.push({ t, ...reading, hr: 120 + (t % 50), gap });
     }
     if (kind === 'moving') lapMarksSec.push(t);
+    if (kind === 'idle') idleRanges.push({ startSec: t - durationSec, endSec: t });
   }
   const fields = { seed: 1, startedAt: Date.UTC(2027, 0, 5, 18), durationSec: 0, lapDistanceM: 200, lapMarksSec };
-  return { workout: generateWorkout(fields).workout, samples };
+  return { workout: { ...generateWorkout(fields).workout, idleRanges }, samples };
 }
 
 test('any correction keeps the preview, laps, FIT and health data equal, and restores exactly', async () => {
   const { runtime } = (await WorkoutDriver.createDriver([])).phone;
   const { database } = runtime;
   const scenarioArbitrary = fc.record({
-    segments: fc.array(segmentArbitrary, { maxLength: 7 }).filter((all) => all.some(({ kind }) => kind !== 'paused')),
+    segments: fc
+      .array(segmentArbitrary, { maxLength: 7 })
+      .filter((all) => all.some(({ kind }) => kind !== 'paused' && kind !== 'idle')),
     counterStepM: fc.constantFrom(1, 10, 161),
     startTrimPct: fc.nat(99),
     endTrimPct: fc.nat(99),
@@ -71,6 +75,7 @@ test('any correction keeps the preview, laps, FIT and health data equal, and res
     const distanceM = speedKmh && 10 * Math.max(1, Math.floor((durationSec * speedKmh) / 36));
     const input = {
       sport,
+      countsIdleTime: workout.idleRanges.length > 0,
       startTrimText: formatDuration(startTrimSec).value,
       endTrimText: formatDuration(endTrimSec).value,
       distanceText: distanceM && String(distanceM / 1000),

@@ -14,13 +14,13 @@ export interface CorrectionValues extends Omit<Correction, 'recordedSport'> {
 /** Replaces the correction, or removes it if `values` is null. The totals are left for `deriveWorkoutData`. */
 export function applyCorrection(workout: Workout, values: CorrectionValues | null): Workout {
   const recordedSport = workout.correction?.recordedSport ?? workout.sport;
-  const { keptRange, distanceM, sport } = values ?? { keptRange: null, distanceM: null, sport: recordedSport };
-  const isOriginal = keptRange === null && distanceM === null && sport === recordedSport;
+  const { countsIdleTime = false, keptRange = null, distanceM = null, sport = recordedSport } = values ?? {};
+  const isOriginal = !countsIdleTime && keptRange === null && distanceM === null && sport === recordedSport;
   return {
     ...workout,
     sport,
     title: workout.title === createDefaultTitle(workout) ? createDefaultTitle({ ...workout, sport }) : workout.title,
-    correction: isOriginal ? null : { keptRange, distanceM, recordedSport },
+    correction: isOriginal ? null : { countsIdleTime, keptRange, distanceM, recordedSport },
   };
 }
 

@@ -17,6 +17,7 @@ const MIN_DISTANCE = 0.01;
 /** Trims are in timer time, which excludes pauses. */
 interface CorrectionInput {
   sport: Sport;
+  countsIdleTime: boolean;
   startTrimText: string;
   endTrimText: string;
   /** Null until it is edited, so that the rounded text never replaces the exact distance. */
@@ -33,12 +34,19 @@ interface CorrectionFormState {
   result: { values: CorrectionValues; preview: Workout } | null;
 }
 
+/** Less than the length of `idleRanges` if sampling stopped within one. */
+export function computeIdleDurationSec({ idleRanges }: Workout, samples: readonly Sample[]): number {
+  return samples.length - excludeRanges(samples, idleRanges).length;
+}
+
 export function createCorrectionInput(workout: Workout, samples: readonly Sample[]): CorrectionInput {
   const { startSec, endSec } = workout.correction?.keptRange ?? { startSec: 0, endSec: Infinity };
-  const countedSamples = excludeRanges(samples, workout.idleRanges);
+  const countsIdleTime = workout.correction?.countsIdleTime ?? false;
+  const countedSamples = countsIdleTime ? samples : excludeRanges(samples, workout.idleRanges);
   const formatTrim = ({ length }: Sample[]): string => (length > 0 ? formatDuration(length).value : '');
   return {
     sport: workout.sport,
+    countsIdleTime,
     startTrimText: formatTrim(countedSamples.filter(({ t }) => t <= startSec)),
     endTrimText: formatTrim(countedSamples.filter(({ t }) => t > endSec)),
     distanceText: null,
@@ -93,11 +101,11 @@ export function evaluateCorrectionForm(
 ): CorrectionFormState {
   const derivePreview = (values: CorrectionValues): WorkoutData =>
     deriveWorkoutData(applyCorrection(workout, values), samples);
-  const countedSamples = excludeRanges(samples, workout.idleRanges);
+  const countedSamples = input.countsIdleTime ? samples : excludeRanges(samples, workout.idleRanges);
   const startTrim = parseTrim(input.startTrimText, countedSamples.length);
   const endTrim = parseTrim(input.endTrimText, countedSamples.length - (startTrim.value ?? 0));
   const keptRange = findKeptRange(countedSamples, startTrim.value ?? 0, endTrim.value ?? 0);
-  const trimValues = { sport: input.sport, keptRange, distanceM: null };
+  const trimValues = { sport: input.sport, countsIdleTime: input.countsIdleTime, keptRange, distanceM: null };
   const { workout: trimmedWorkout, points } = derivePreview(trimValues);
 
   const distance =

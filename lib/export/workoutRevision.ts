@@ -7,6 +7,6 @@ export const UNKNOWN_REVISION = 'unknown';
 /** Identifies the content of an export. Stored, so the format must not change. */
 export function getWorkoutRevision({ correction, sport }: Workout): string {
   if (!correction) return ORIGINAL_REVISION;
-  const { keptRange, distanceM } = correction;
-  return [sport, keptRange?.startSec, keptRange?.endSec, distanceM].join();
+  const { keptRange, distanceM, countsIdleTime } = correction;
+  return [sport, keptRange?.startSec, keptRange?.endSec, distanceM, ...(countsIdleTime ? ['idle'] : [])].join();
 }

@@ -12,7 +12,7 @@ import type { Sample, Workout, WorkoutData } from './types';
 export function deriveWorkoutData(workout: Workout, samples: readonly Sample[]): WorkoutData {
   const { correction, lapDistanceM } = workout;
   let { lapMarksSec } = workout;
-  let { points } = buildTrack(samples, workout.idleRanges);
+  let { points } = buildTrack(samples, correction?.countsIdleTime ? [] : workout.idleRanges);
   const keptRange = correction?.keptRange;
   if (keptRange) {
     points = trimTrack(points, keptRange);

@@ -58,6 +58,8 @@ export interface WorkoutTotals {
 
 /** The runner's changes to a completed workout. The samples stay as recorded. */
 export interface Correction {
+  /** The samples in `idleRanges` count, as for a run that went on through a long drop. */
+  countsIdleTime: boolean;
   /** The part that a trim keeps, or null for all. */
   keptRange: TimeRange | null;
   /** The distance of the kept part as the runner entered it, or null for the recorded one. */
@@ -83,7 +85,7 @@ export interface Workout extends WorkoutTotals {
   hrId: string | null;
   /** The `t` of each tap on Lap, ascending. */
   lapMarksSec: number[];
-  /** Idle pauses, ascending. Their samples stay stored and do not count. */
+  /** Idle pauses, ascending. Their samples stay stored, and count only by a correction. */
   idleRanges: TimeRange[];
   correction: Correction | null;
 }

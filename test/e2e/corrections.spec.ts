@@ -111,6 +111,28 @@ test('a workout without a treadmill gets its distance', async ({ app, page }) =>
   await expect(getGroup(page, 'Avg pace 5 minutes per kilometre')).toBeVisible();
 });
 
+test('the idle time of a drop that lasted until Finish can be counted, trimmed and restored', async ({ app, page }) => {
+  await startWorkout(app);
+  await app.fastForward(300);
+  await app.setSimulatorState({ isTreadmillInRange: false });
+  await app.fastForward(2400);
+  await finishWorkout(app);
+  await app.pressButton(/^Idle time left out.*40 minutes/);
+  await page.getByRole('switch', { name: 'Count idle time' }).click();
+  await getField(page, 'Trim from end').fill('5');
+  await getField(page, 'Distance').fill('7.2');
+  await saveForm(app);
+  await expect(getGroup(page, 'Time 40 minutes')).toBeVisible();
+  await expect(page.getByText('Corrected: idle time counted, trimmed, distance set to 7.20 km.')).toBeVisible();
+  await expect(page.getByText('Idle time left out')).toHaveCount(0);
+  expect(await app.queryDatabase('SELECT * FROM bestEfforts')).toEqual([]);
+
+  await app.pressButton('Restore original');
+  await pressDialogButton(app, 'Restore');
+  await expect(getGroup(page, 'Time 5 minutes')).toBeVisible();
+  await expect(page.getByText('Idle time left out')).toBeVisible();
+});
+
 test('the form changes nothing until a valid edit is stored', async ({ app, page }) => {
   await app.launchApp(`/workouts/${await app.insertWorkout()}`);
   const originalRows = await app.queryDatabase('SELECT * FROM workouts');
