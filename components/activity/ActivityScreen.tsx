@@ -1,4 +1,4 @@
-import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { useLiveState } from '@/lib/hooks/useRuntime';
@@ -6,7 +6,20 @@ import { useLiveState } from '@/lib/hooks/useRuntime';
 import { LiveWorkoutView } from './LiveWorkoutView';
 import { PendingStartView } from './PendingStartView';
 
+/** The lock screen's link pushes a second Activity when another screen, such as Devices, covers the first. */
+function useDismissDuplicate(): void {
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      const { routes, index } = navigation.getState()!;
+      const firstIndex = routes.findIndex(({ name }) => name === routes[index].name);
+      if (firstIndex < index) router.dismiss(index - firstIndex);
+    }, [navigation]),
+  );
+}
+
 export function ActivityScreen(): ReactElement | null {
+  useDismissDuplicate();
   const { start } = useLocalSearchParams<{ start?: string }>();
   const workoutId = useLiveState(({ workout }) => workout?.id);
   const isRecoverable = useLiveState(({ recoverableWorkout }) => recoverableWorkout !== null);
