@@ -93,6 +93,17 @@ test.each([
   expect(getRemembered()).toHaveLength(1);
 });
 
+test('reconnects the preferred treadmill after a workout without it and a refused device', async () => {
+  const { driver, phone, connectCandidate, getConnections } = await createFixture(['treadmill']);
+  driver.setInRange('treadmill', false);
+  startWorkout(phone.runtime);
+  await driver.finishWorkout();
+  await connectCandidate('treadmill', []);
+  driver.setInRange('treadmill', true);
+  await phone.flushPromises();
+  expect(getConnections().treadmill).toMatchObject({ deviceId: 'treadmill', status: 'connected' });
+});
+
 test('retries a remembered treadmill after an incomplete discovery', async () => {
   const { phone, bluetooth, getConnections } = await createFixture(['treadmill']);
   const peripheral = createFakePeripheral('treadmill', 'treadmill', 'treadmill');

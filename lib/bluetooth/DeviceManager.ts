@@ -83,7 +83,9 @@ export class DeviceManager {
   }
 
   restoreAutoConnect(): void {
-    for (const kind of DEVICE_KINDS) if (this.selections[kind] === null) delete this.selections[kind];
+    for (const selections of [this.selections, this.confirmedSelections]) {
+      for (const kind of DEVICE_KINDS) if (selections[kind] === null) delete selections[kind];
+    }
     this.updateLinks();
   }
 
