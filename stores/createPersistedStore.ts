@@ -18,10 +18,18 @@ export function createPersistedStore<State extends object>(
 ): PersistedStore<State> {
   const { setState, ...store } = createStore<State>(() => schema.parse({}));
   const enqueueTask = createTaskQueue();
+  function parseState(json: string | null): State {
+    try {
+      return schema.parse(JSON.parse(json ?? '{}'));
+    } catch {
+      // No retry can repair a corrupt value, and a rejection would fail every launch.
+      return store.getInitialState();
+    }
+  }
+
   return {
     ...store,
-    loadState: () =>
-      enqueueTask(async () => setState(schema.parse(JSON.parse((await keyValueStore.getItem(key)) ?? '{}')))),
+    loadState: () => enqueueTask(async () => setState(parseState(await keyValueStore.getItem(key)))),
     saveState: (update) =>
       enqueueTask(async () => {
         const state = { ...store.getState(), ...(typeof update === 'function' ? update(store.getState()) : update) };

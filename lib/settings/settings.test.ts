@@ -85,3 +85,9 @@ test('replaces invalid stored values with defaults and keeps the valid ones', as
   await store.loadState();
   expect(store.getState()).toMatchObject({ ...stored, maxHr: 190, zoneBounds: [50, 60, 70, 80, 90] });
 });
+
+test.each(['{"units":"m', 'null'])('loads the defaults when the stored text is %s', async (text) => {
+  const store = createSettingsStore({ getItem: async () => text, setItem: jest.fn() }, 'km');
+  await store.loadState();
+  expect(store.getState()).toEqual(store.getInitialState());
+});
