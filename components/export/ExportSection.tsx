@@ -5,8 +5,8 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow, ListSection } from '@/components/ui/list';
 import { LoadingMessage } from '@/components/ui/state-message';
-import type { ExportDestination } from '@/lib/export/types';
-import { type QueuedExport, useExportRecords, useIsExporting } from '@/lib/hooks/useExports';
+import type { ExportDestination, QueuedExport } from '@/lib/export/types';
+import { useExportRecords, useIsExporting } from '@/lib/hooks/useExports';
 import { useRuntime, useSettings } from '@/lib/hooks/useRuntime';
 
 import { describeExport, type ExportDescription } from './describeExport';

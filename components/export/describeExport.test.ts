@@ -1,7 +1,5 @@
 import { correctWorkout } from '@/lib/corrections/correctWorkout';
-import { getWorkout } from '@/lib/db/workouts';
 import { EXPORT_TIMEOUT_MS } from '@/lib/export/attemptExport';
-import { getWorkoutRevision } from '@/lib/export/workoutRevision';
 import { ExportDriver } from '@/test/ExportDriver';
 
 import { describeExport } from './describeExport';
@@ -19,9 +17,9 @@ function setDistance(distanceM) {
 }
 
 async function getStatusText(destination) {
-  const record = await driver.getRecord(workoutId, destination);
-  const currentRevision = getWorkoutRevision(await getWorkout(driver.phone.database, workoutId));
-  return describeExport(destination, { ...record, currentRevision }, { isSending: false, isOnline: true }).text;
+  const records = await driver.queue.getQueuedExports(workoutId);
+  const record = records.find((candidate) => candidate.destination === destination);
+  return describeExport(destination, record, { isSending: false, isOnline: true }).text;
 }
 
 test('a sent copy is outdated exactly while the workout differs from it', async () => {

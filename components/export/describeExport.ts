@@ -1,6 +1,5 @@
-import type { ExportDestination, ExportFailure } from '@/lib/export/types';
+import type { ExportDestination, ExportFailure, QueuedExport } from '@/lib/export/types';
 import { ORIGINAL_REVISION, UNKNOWN_REVISION } from '@/lib/export/workoutRevision';
-import type { QueuedExport } from '@/lib/hooks/useExports';
 
 export interface ExportDescription {
   state: 'unsent' | 'held' | 'waiting' | 'sending' | 'sent' | 'failed';

@@ -6,12 +6,14 @@ import type { Database } from '@/lib/db/Database';
 import {
   deleteUnsentExports,
   getExportRecord,
+  getExportRecords,
   getPendingExports,
   insertExportRecord,
   requeueFailedExports,
   updateExportRecord,
 } from '@/lib/db/exportRecords';
 import { getWorkoutData } from '@/lib/db/workoutData';
+import { getWorkout } from '@/lib/db/workouts';
 import { queryKeys } from '@/lib/hooks/queryKeys';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
 import type { Unsubscribe } from '@/lib/services/types';
@@ -19,7 +21,7 @@ import type { Unsubscribe } from '@/lib/services/types';
 import { attemptExport } from './attemptExport';
 import { isAutoSyncEnabled, isDestinationConnected, isDestinationReachable } from './destinations';
 import { shareFitFile } from './fitFile';
-import { type ExportKey, type ExportRecord, SYNC_DESTINATIONS, type SyncDestination } from './types';
+import { type ExportKey, type ExportRecord, type QueuedExport, SYNC_DESTINATIONS, type SyncDestination } from './types';
 import { getWorkoutRevision } from './workoutRevision';
 
 const DATABASE_RETRY_DELAY_MS = 30_000;
@@ -67,8 +69,12 @@ export class ExportQueue {
     void this.invalidateRecords();
   }
 
-  isExportHeld({ isAutoSync, workoutId }: ExportRecord): boolean {
-    return isAutoSync && this.heldWorkoutIds.has(workoutId);
+  async getQueuedExports(workoutId: string): Promise<QueuedExport[]> {
+    const { database } = this.core;
+    const records = await getExportRecords(database, workoutId);
+    const workout = await getWorkout(database, workoutId);
+    const currentRevision = workout && getWorkoutRevision(workout);
+    return records.map((record) => ({ ...record, currentRevision, isHeld: this.isExportHeld(record) }));
   }
 
   /** Queues an export, or retries a failed one; a sent one is left alone. Resolves once the request is stored. */
@@ -120,6 +126,10 @@ export class ExportQueue {
     const { services, settings } = this.core;
     await settings.saveState(({ autoSync }) => ({ socialConnected: false, autoSync: { ...autoSync, social: false } }));
     await services.social?.disconnect();
+  }
+
+  private isExportHeld({ isAutoSync, workoutId }: ExportRecord): boolean {
+    return isAutoSync && this.heldWorkoutIds.has(workoutId);
   }
 
   private async enqueueManualExport(key: ExportKey, canResend: boolean): Promise<void> {
@@ -192,7 +202,10 @@ export class ExportQueue {
     return observer.mutate().finally(() => observer.reset());
   }
 
-  private invalidateRecords(): Promise<void> {
-    return this.core.queryClient.invalidateQueries({ queryKey: queryKeys.exports });
+  private async invalidateRecords(): Promise<void> {
+    const { queryClient } = this.core;
+    // An invalidation alone does not restart a query's first fetch, which may have read the earlier records.
+    await queryClient.cancelQueries({ queryKey: queryKeys.exports });
+    await queryClient.invalidateQueries({ queryKey: queryKeys.exports });
   }
 }

@@ -43,3 +43,10 @@ export interface ExportRecord {
 }
 
 export type ExportKey = Pick<ExportRecord, 'workoutId' | 'destination'>;
+
+export interface QueuedExport extends ExportRecord {
+  /** Auto-sync sends it once Summary is left. */
+  isHeld: boolean;
+  /** What an export would send now. */
+  currentRevision: string | null;
+}

@@ -1,33 +1,18 @@
 import { useIsMutating, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getExportRecords } from '@/lib/db/exportRecords';
-import { getWorkout } from '@/lib/db/workouts';
 import { getExportMutationKey } from '@/lib/export/ExportQueue';
 import type { HealthPermissionStatus } from '@/lib/export/HealthExporter';
-import type { ExportKey, ExportRecord } from '@/lib/export/types';
-import { getWorkoutRevision } from '@/lib/export/workoutRevision';
+import type { ExportKey, QueuedExport } from '@/lib/export/types';
 
 import { queryKeys } from './queryKeys';
 import { useRuntime } from './useRuntime';
 
-export interface QueuedExport extends ExportRecord {
-  /** Auto-sync sends it once Summary is left. */
-  isHeld: boolean;
-  /** What an export would send now. */
-  currentRevision: string | null;
-}
-
 export function useExportRecords(workoutId: string): UseQueryResult<QueuedExport[]> {
-  const { database, exportQueue } = useRuntime();
+  const { exportQueue } = useRuntime();
   return useQuery({
     queryKey: queryKeys.exportRecords(workoutId),
-    queryFn: async () => {
-      const records = await getExportRecords(database, workoutId);
-      const workout = await getWorkout(database, workoutId);
-      const currentRevision = workout && getWorkoutRevision(workout);
-      return records.map((record) => ({ ...record, currentRevision, isHeld: exportQueue.isExportHeld(record) }));
-    },
+    queryFn: () => exportQueue.getQueuedExports(workoutId),
     // Deleting a workout removes its records without passing through the queue, and a restore reuses the id.
     staleTime: 0,
   });
