@@ -40,6 +40,7 @@ export function WorkoutSection(): ReactElement {
     <ListSection title="Workout">
       <ListRow label="Units">
         <SegmentedControl
+          isInline
           label="Units"
           options={UNIT_OPTIONS}
           value={units}

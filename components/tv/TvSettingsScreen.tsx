@@ -63,6 +63,7 @@ function LayoutSection(): ReactElement {
       {isUnlocked && customTvLayout ? (
         <ListRow label="Layout">
           <SegmentedControl
+            isInline
             label="TV layout"
             options={LAYOUT_OPTIONS}
             value={isCustomTvLayoutEnabled}

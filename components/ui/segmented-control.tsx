@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Beside a label. Unlike CSS, Yoga stretches a container to the whole row when its children grow. */
+  isInline?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -17,6 +19,7 @@ export function SegmentedControl<Value>({
   label,
   options,
   value,
+  isInline,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
@@ -29,7 +32,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="max-w-full grow p-1 active:opacity-70"
+            className={mergeClasses('max-w-full p-1 active:opacity-70', !isInline && 'grow')}
           >
             <View
               className={mergeClasses(
