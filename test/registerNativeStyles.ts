@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 let css: string | undefined;

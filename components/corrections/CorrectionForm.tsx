@@ -8,6 +8,7 @@ import { BackButton, navigateBack } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { SectionCard } from '@/components/summary/SectionCard';
 import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
 import { ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { StatGrid } from '@/components/ui/stat';
@@ -82,11 +83,7 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
       leading={<BackButton />}
       footer={
         <>
-          {failureText && (
-            <Text role="alert" aria-live="polite" variant="error" className="w-full">
-              {failureText}
-            </Text>
-          )}
+          {failureText && <ErrorText className="w-full">{failureText}</ErrorText>}
           <Button className="grow" label="Save correction" isBusy={isPending} onPress={submitForm} />
         </>
       }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { ErrorText } from '@/components/ui/error-text';
 import { DialogActions } from '@/components/ui/modal-layer';
 import { Text } from '@/components/ui/text';
 import { shareConnectionLog } from '@/lib/connection-log/shareConnectionLog';
@@ -36,11 +37,11 @@ function ShareLogDialog({ entries, onClose }: { entries: LogEntry[]; onClose: ()
       <Text variant="strong">It includes your heart rate.</Text>
       <Text variant="muted">It has no dates, device names or addresses, and goes only where you send it.</Text>
       {error && (
-        <Text role="alert" aria-live="polite" variant="error">
+        <ErrorText>
           {error instanceof DiskFullError
             ? 'Your phone’s storage is full. Free up some space, then try again.'
             : 'Couldn’t share the log. It’s still here, so you can try again.'}
-        </Text>
+        </ErrorText>
       )}
       <DialogActions>
         <Button className="grow" variant="outline" label="Cancel" onPress={onClose} />

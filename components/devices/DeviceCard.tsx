@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
 import { LIST_ROW_CLASSES, ListRow, ListSection } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/components/ui/toast';
@@ -70,9 +71,7 @@ export function DeviceCard({ entry }: { entry: DeviceEntry }): ReactElement {
       )}
       {failure && (
         <View className={LIST_ROW_CLASSES}>
-          <Text role="alert" aria-live="polite" variant="error" className="flex-1">
-            {FAILURE_MESSAGES[failure]}
-          </Text>
+          <ErrorText className="flex-1">{FAILURE_MESSAGES[failure]}</ErrorText>
         </View>
       )}
       {(connection || isRemembered) && (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatWorkoutStats } from '@/components/history/formatWorkoutStats';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ErrorText } from '@/components/ui/error-text';
 import { StatGrid } from '@/components/ui/stat';
 import { Heading, Text } from '@/components/ui/text';
 import { formatStartTime } from '@/lib/format/dates';
@@ -36,9 +37,7 @@ export function RecoveryBanner({ workout }: { workout: Workout }): ReactElement 
         Stillmile closed during this workout. Carry on with it, or finish and keep what was recorded.
       </Text>
       {finishMutation.isError && (
-        <Text role="alert" variant="error">
-          Couldn’t save this workout. Nothing is lost. Free some storage, then tap Finish again.
-        </Text>
+        <ErrorText>Couldn’t save this workout. Nothing is lost. Free some storage, then tap Finish again.</ErrorText>
       )}
       <View className="flex-row flex-wrap gap-3">
         <Button

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RunningWorkoutBar } from '@/components/activity/RunningWorkoutBar';
@@ -14,6 +14,9 @@ const TABS = [
   { routeName: 'history', label: 'History', icon: History },
   { routeName: 'settings', label: 'Settings', icon: Settings },
 ];
+
+/** iOS has no trait for `tab`, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps {
   activeRouteName: string;
@@ -35,7 +38,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
           return (
             <Pressable
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               onPress={() => onSelect(routeName)}
               className="min-h-[60px] flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
+import { ErrorText } from './error-text';
 import { Text } from './text';
 
 interface TextFieldProps extends TextInputProps {
@@ -31,13 +32,7 @@ export function TextField({ label, suffix, hint, error, className, ...props }: T
         />
         {suffix !== undefined && <Text variant="muted">{suffix}</Text>}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="error">
-          {error}
-        </Text>
-      ) : (
-        hint !== undefined && <Text variant="muted">{hint}</Text>
-      )}
+      {error ? <ErrorText>{error}</ErrorText> : hint !== undefined && <Text variant="muted">{hint}</Text>}
     </View>
   );
 }

@@ -143,7 +143,7 @@ test('records a workout, corrects it and finds it in each History view', async (
   await pressAndroidBack();
   expectHeading('This week');
 
-  await pressControl('History', 'tab');
+  await pressControl('History');
   expect(screen.getByRole('button', { name: /Distance 0.25 kilometres/ })).toBeOnTheScreen();
   await pressControl('Calendar', 'radio');
   expect(screen.getByRole('radio', { name: /today, 1 workout/ })).toBeChecked();
@@ -221,6 +221,15 @@ test('resolves the colour tokens of both schemes, also in a dialog', async () =>
     expect(props).toMatchObject({ placeholderTextColor: mutedForeground, style: { backgroundColor: background } });
     expect(StyleSheet.flatten(props.style).lineHeight).toBeUndefined();
   }
+});
+
+test('announces the error of a field', async () => {
+  await renderApp('/settings');
+  await pressControl(/Maximum heart rate/);
+  fireEvent.changeText(screen.getByLabelText('Beats per minute'), '');
+  await pressControl('Save');
+
+  expect(driver.phone.services.system.announcements).toEqual(['Enter a number']);
 });
 
 test.each([
