@@ -8,10 +8,14 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { formatStatusLine } from '@/lib/activity/statusText';
 import { useLiveState, useUnits } from '@/lib/hooks/useRuntime';
+import { useWorkoutStatus } from '@/lib/hooks/useWorkoutStatus';
 
 export function RunningWorkoutBar(): ReactElement | null {
   const units = useUnits();
-  const line = useLiveState(useShallow(({ workout }) => workout && formatStatusLine(workout, units)));
+  const status = useWorkoutStatus();
+  const line = useLiveState(
+    useShallow(({ workout }) => workout && status && formatStatusLine(status.statusText, workout, units)),
+  );
   if (!line) return null;
   return (
     <Pressable

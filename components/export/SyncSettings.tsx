@@ -9,7 +9,7 @@ import { useRuntime, useSettings } from '@/lib/hooks/useRuntime';
 
 import { useConnectSocial, useExportAction } from './useExportAction';
 
-const SETTING_FAILURE_MESSAGE = 'Couldn’t change this setting. Try again.';
+const SETTING_FAILURE_MESSAGE = 'Couldn’t change this setting. Free some storage and try again.';
 
 function HealthRows(): ReactElement {
   const { exportQueue, services } = useRuntime();

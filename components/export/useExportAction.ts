@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useToast } from '@/components/ui/toast';
+import { SocialConnectionError } from '@/lib/export/types';
 import { useRuntime } from '@/lib/hooks/useRuntime';
 
 /** A mutation whose failure is shown to the runner as `failureMessage`. */
@@ -14,8 +15,12 @@ export function useExportAction<Result, Variables = void>(
 
 export function useConnectSocial(name: string): UseMutationResult<boolean, Error, void> {
   const { exportQueue } = useRuntime();
-  return useExportAction(
-    () => exportQueue.connectSocial(),
-    `Couldn’t connect to ${name}. Check your connection and try again.`,
-  );
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: () => exportQueue.connectSocial(),
+    onError: (error) => {
+      const nextStep = error instanceof SocialConnectionError ? 'Check your connection' : 'Free some storage';
+      showToast(`Couldn’t connect to ${name}. ${nextStep} and try again.`);
+    },
+  });
 }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { BluetoothPrompt } from '@/components/devices/BluetoothPrompt';
 import { DeviceRow } from '@/components/devices/DeviceRow';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -9,6 +11,7 @@ import { DialogActions } from '@/components/ui/modal-layer';
 import { listTreadmillChoices } from '@/lib/bluetooth/listDevices';
 import type { DeviceIdentity } from '@/lib/bluetooth/types';
 import { useDeviceScan } from '@/lib/hooks/useDeviceScan';
+import { useRuntime } from '@/lib/hooks/useRuntime';
 
 interface TreadmillPickerProps {
   onSelect: (treadmill: DeviceIdentity) => void;
@@ -18,6 +21,7 @@ interface TreadmillPickerProps {
 
 export function TreadmillPicker({ onSelect, onSkip, onClose }: TreadmillPickerProps): ReactElement {
   const treadmills = listTreadmillChoices(useDeviceScan());
+  const bluetoothState = useStore(useRuntime().devices.connections, (state) => state.bluetoothState);
 
   function openDevices(): void {
     onClose();
@@ -26,11 +30,15 @@ export function TreadmillPicker({ onSelect, onSkip, onClose }: TreadmillPickerPr
 
   return (
     <Dialog title="Which treadmill?" description="Pick the one you’re on. The nearest comes first." onClose={onClose}>
-      <ListSection>
-        {treadmills.map((entry) => (
-          <DeviceRow key={entry.id} entry={entry} onPress={() => onSelect(entry)} />
-        ))}
-      </ListSection>
+      {bluetoothState === 'poweredOn' ? (
+        <ListSection>
+          {treadmills.map((entry) => (
+            <DeviceRow key={entry.id} entry={entry} onPress={() => onSelect(entry)} />
+          ))}
+        </ListSection>
+      ) : (
+        <BluetoothPrompt state={bluetoothState} />
+      )}
       <DialogActions>
         <Button className="grow" variant="outline" label="Cancel" onPress={onClose} />
         <Button className="grow" variant="outline" label="Another treadmill" onPress={openDevices} />

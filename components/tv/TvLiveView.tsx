@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Wordmark } from '@/components/shell/Wordmark';
 import { LapLine, LastSplits } from '@/components/tiles/LapLine';
 import { SizedText } from '@/components/tiles/SizedText';
 import { TileGrid } from '@/components/tiles/TileGrid';
 import { ZoneBand } from '@/components/tiles/ZoneBand';
-import { formatWorkoutStatus } from '@/lib/activity/statusText';
 import { useLiveState } from '@/lib/hooks/useRuntime';
+import { useWorkoutStatus } from '@/lib/hooks/useWorkoutStatus';
 import type { Tile } from '@/lib/layouts/screenLayout';
 
 import type { TvScaleProps } from './TvFrame';
@@ -18,7 +17,7 @@ export const TV_FONT_SCALE = 1.2;
 
 /** A pause or a warning replaces the last splits, so the tiles keep their size. */
 function TvStatus({ scale }: TvScaleProps): ReactElement {
-  const status = useLiveState(useShallow(({ workout }) => workout && formatWorkoutStatus(workout)));
+  const status = useWorkoutStatus();
   const isPaused = useLiveState(({ workout }) => workout?.state === 'paused');
   if (!status || !(status.isWarning || isPaused)) {
     return (

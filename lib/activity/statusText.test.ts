@@ -1,13 +1,19 @@
 import { createLiveWorkout } from '@/test/createLiveWorkout';
 
 import { formatLapLine, formatLastSplits, formatStatusLine } from './statusText';
+import { formatWorkoutStatus } from './workoutNotices';
 
 test.each([
-  [{}, 'Recording · 18:37 · 3.42 km'],
-  [{ state: 'interrupted' }, 'Reconnecting… · 18:37 · 3.42 km'],
-  [{ state: 'paused', distanceM: null }, 'Paused · 18:37'],
-] as const)('formats the status line of %j', (overrides, expectedText) => {
-  expect(formatStatusLine(createLiveWorkout(overrides), 'km').text).toBe(expectedText);
+  [{}, 'poweredOff', 'Recording · 18:37 · 3.42 km'],
+  [{ droppedDevices: ['hr'] }, 'poweredOn', 'Reconnecting… · 18:37 · 3.42 km'],
+  [{ droppedDevices: ['hr'] }, 'poweredOff', 'Bluetooth is off · 18:37 · 3.42 km'],
+  [{ isTreadmillSilent: true }, 'poweredOn', 'No data from treadmill · 18:37 · 3.42 km'],
+  [{ hasWriteError: true, pauseReason: 'manual' }, 'poweredOn', 'Couldn’t save · 18:37 · 3.42 km'],
+  [{ pauseReason: 'manual', distanceM: null }, 'poweredOn', 'Paused · 18:37'],
+] as const)('formats the status line of %j with Bluetooth %s', (overrides, bluetoothState, expectedText) => {
+  const workout = createLiveWorkout(overrides);
+  const { statusText } = formatWorkoutStatus(workout, { bluetoothState });
+  expect(formatStatusLine(statusText, workout, 'km').text).toBe(expectedText);
 });
 
 test('omits the distance from the lap line without a treadmill', () => {

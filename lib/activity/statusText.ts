@@ -3,25 +3,9 @@ import type { Units } from '@/lib/format/units';
 import type { LiveLap } from '@/lib/workout/LiveLapTracker';
 import type { LiveWorkout } from '@/stores/liveStore';
 
-export const STATUS_TEXTS = {
-  recording: 'Recording',
-  paused: 'Paused',
-  interrupted: 'Reconnecting…',
-  noData: 'No data from treadmill',
-  writeError: 'Couldn’t save',
-};
-
 interface DisplayText {
   text: string;
   spoken: string;
-}
-
-/** The state, or the fault that takes precedence over it. */
-export function formatWorkoutStatus(workout: LiveWorkout): { statusText: string; isWarning: boolean } {
-  if (workout.hasWriteError) return { statusText: STATUS_TEXTS.writeError, isWarning: true };
-  if (workout.state === 'recording' && workout.isTreadmillSilent)
-    return { statusText: STATUS_TEXTS.noData, isWarning: true };
-  return { statusText: STATUS_TEXTS[workout.state], isWarning: workout.state === 'interrupted' };
 }
 
 /** Joins a title and the quantities that have a value, as in "Lap 4 · 0.42 km · 2:14". */
@@ -34,9 +18,8 @@ function joinLine(title: string, quantities: Quantity[]): DisplayText {
 }
 
 /** Such as "Recording · 18:37 · 3.42 km". */
-export function formatStatusLine(workout: LiveWorkout, units: Units): DisplayText {
-  const { durationSec, distanceM } = workout;
-  return joinLine(STATUS_TEXTS[workout.state], [formatDuration(durationSec), formatDistance(distanceM, units)]);
+export function formatStatusLine(statusText: string, workout: LiveWorkout, units: Units): DisplayText {
+  return joinLine(statusText, [formatDuration(workout.durationSec), formatDistance(workout.distanceM, units)]);
 }
 
 function formatLapTitle(noun: 'Lap' | 'Interval', { index }: LiveLap): string {

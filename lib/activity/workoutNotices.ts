@@ -3,8 +3,6 @@ import type { DeviceKind } from '@/lib/bluetooth/types';
 import type { ConnectionState } from '@/stores/deviceStore';
 import type { LiveWorkout } from '@/stores/liveStore';
 
-import { STATUS_TEXTS } from './statusText';
-
 export const DEVICE_LABELS: Record<DeviceKind, string> = { treadmill: 'Treadmill', hr: 'Heart-rate monitor' };
 
 const BLUETOOTH_TITLES: Partial<Record<BluetoothState, string>> = {
@@ -23,6 +21,11 @@ export interface WorkoutNotice {
   detail: string;
   /** The devices that the runner may replace or continue without. */
   deviceKinds: readonly DeviceKind[];
+}
+
+export interface WorkoutStatus {
+  statusText: string;
+  isWarning: boolean;
 }
 
 /** The fields that notices depend on, none of which changes each second. */
@@ -45,10 +48,10 @@ function findConnectionNotice(source: NoticeSource, connections: ConnectionState
     const detail = pauseReason ? names : `${names} · timer still running`;
     const bluetoothTitle = BLUETOOTH_TITLES[connections.bluetoothState];
     if (bluetoothTitle) return { type: 'bluetooth', title: bluetoothTitle, detail, deviceKinds };
-    return { type: 'drop', title: STATUS_TEXTS.interrupted, detail, deviceKinds };
+    return { type: 'drop', title: 'Reconnecting…', detail, deviceKinds };
   }
   if (!source.isTreadmillSilent || pauseReason) return null;
-  return { type: 'noData', title: STATUS_TEXTS.noData, detail: 'Timer still running', deviceKinds: ['treadmill'] };
+  return { type: 'noData', title: 'No data from treadmill', detail: 'Timer still running', deviceKinds: ['treadmill'] };
 }
 
 /** What Activity's status strip shows, most urgent first. */
@@ -56,11 +59,18 @@ export function listWorkoutNotices(source: NoticeSource, connections: Connection
   const notices: WorkoutNotice[] = [];
   if (source.hasWriteError) {
     const detail = 'Trying again · free some storage and keep Stillmile open';
-    notices.push({ type: 'writeError', title: STATUS_TEXTS.writeError, detail, deviceKinds: [] });
+    notices.push({ type: 'writeError', title: 'Couldn’t save', detail, deviceKinds: [] });
   }
   if (source.pauseReason) {
-    notices.push({ type: 'pause', title: STATUS_TEXTS.paused, detail: describePause(source), deviceKinds: [] });
+    notices.push({ type: 'pause', title: 'Paused', detail: describePause(source), deviceKinds: [] });
   }
   const connectionNotice = findConnectionNotice(source, connections);
   return connectionNotice ? [...notices, connectionNotice] : notices;
+}
+
+/** The most urgent notice, for the displays that have one line: the workout bar, the TV and the lock screen. */
+export function formatWorkoutStatus(source: NoticeSource, connections: ConnectionState): WorkoutStatus {
+  const [notice] = listWorkoutNotices(source, connections);
+  if (!notice) return { statusText: 'Recording', isWarning: false };
+  return { statusText: notice.title, isWarning: notice.type !== 'pause' };
 }

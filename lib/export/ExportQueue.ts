@@ -21,7 +21,14 @@ import type { Unsubscribe } from '@/lib/services/types';
 import { attemptExport } from './attemptExport';
 import { isAutoSyncEnabled, isDestinationConnected, isDestinationReachable } from './destinations';
 import { shareFitFile } from './fitFile';
-import { type ExportKey, type ExportRecord, type QueuedExport, SYNC_DESTINATIONS, type SyncDestination } from './types';
+import {
+  type ExportKey,
+  type ExportRecord,
+  type QueuedExport,
+  SocialConnectionError,
+  SYNC_DESTINATIONS,
+  type SyncDestination,
+} from './types';
 import { getWorkoutRevision } from './workoutRevision';
 
 const DATABASE_RETRY_DELAY_MS = 30_000;
@@ -116,7 +123,10 @@ export class ExportQueue {
   /** Resolves to false if the runner cancels the sign-in. */
   async connectSocial(): Promise<boolean> {
     await this.deleteCancelledExports('social');
-    if ((await this.core.services.social?.connect()) !== 'connected') return false;
+    const result = await this.core.services.social?.connect().catch((cause: unknown) => {
+      throw new SocialConnectionError('SocialUploader.connect rejected', { cause });
+    });
+    if (result !== 'connected') return false;
     await this.core.settings.saveState({ socialConnected: true });
     return true;
   }

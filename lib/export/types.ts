@@ -23,6 +23,9 @@ export class ExportError extends Error {
   }
 }
 
+/** The social service rejected `connect`, as opposed to a failed write on the phone. */
+export class SocialConnectionError extends Error {}
+
 export interface ExportRecord {
   workoutId: string;
   destination: ExportDestination;

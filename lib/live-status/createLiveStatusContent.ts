@@ -1,5 +1,5 @@
 import { formatMetric, formatZone } from '@/lib/activity/metrics';
-import { formatWorkoutStatus } from '@/lib/activity/statusText';
+import type { WorkoutStatus } from '@/lib/activity/workoutNotices';
 import { joinQuantity, MISSING_VALUE } from '@/lib/format/quantities';
 import type { Units } from '@/lib/format/units';
 import { PALETTES } from '@/lib/theme/palette';
@@ -26,13 +26,12 @@ function joinAvailableParts(parts: (string | null)[]): string {
 }
 
 export function createLiveStatusContent(
-  source: { readings: Readings; workout: LiveWorkout },
+  source: { readings: Readings; workout: LiveWorkout; status: WorkoutStatus },
   units: Units,
   nowEpochMs: number,
   previousContent?: LiveStatusContent,
 ): LiveStatusContent {
-  const { readings, workout } = source;
-  const status = formatWorkoutStatus(workout);
+  const { readings, workout, status } = source;
   const [time, distance, pace, hr] = (['time', 'distance', 'pace', 'hr'] as const).map((metricId) =>
     formatMetric(metricId, source, units),
   );

@@ -1,5 +1,7 @@
-import { formatWorkoutStatus } from '@/lib/activity/statusText';
+import { formatWorkoutStatus } from '@/lib/activity/workoutNotices';
 import type { RuntimeCore } from '@/lib/runtime/createRuntimeCore';
+import type { ReadonlyStore } from '@/lib/services/types';
+import type { ConnectionState } from '@/stores/deviceStore';
 import { type LiveState, selectActiveWorkout } from '@/stores/liveStore';
 
 import { createLiveStatusContent } from './createLiveStatusContent';
@@ -18,7 +20,10 @@ interface SentUpdate {
 }
 
 /** Mirrors the running workout on the lock screen, with one native call in flight at most. Failures are only logged. */
-export function startLiveStatusUpdates({ services, live, settings }: RuntimeCore): void {
+export function startLiveStatusUpdates(
+  { services, live, settings }: RuntimeCore,
+  connections: ReadonlyStore<ConnectionState>,
+): void {
   const { clock, liveStatus, system } = services;
   let lastUpdate: SentUpdate | null = null;
   // A crashed process may have left its status behind.
@@ -38,14 +43,26 @@ export function startLiveStatusUpdates({ services, live, settings }: RuntimeCore
     }
     const { units } = settings.getState();
     const { isForeground } = system.state.getState();
-    const { statusText } = formatWorkoutStatus(workout);
-    const statusKey = [workout.id, workout.state, workout.droppedDevices, statusText, units, isForeground].join();
+    const status = formatWorkoutStatus(workout, connections.getState());
+    const statusKey = [
+      workout.id,
+      workout.state,
+      workout.droppedDevices,
+      status.statusText,
+      units,
+      isForeground,
+    ].join();
     const monotonicMs = clock.getMonotonicMs();
     if (lastUpdate?.statusKey === statusKey) {
       const intervalMs = lastUpdate.liveState === liveState ? REFRESH_INTERVAL_MS : UPDATE_INTERVAL_MS;
       if (monotonicMs - lastUpdate.monotonicMs < intervalMs) return null;
     }
-    const content = createLiveStatusContent({ readings, workout }, units, clock.getEpochMs(), lastUpdate?.content);
+    const content = createLiveStatusContent(
+      { readings, workout, status },
+      units,
+      clock.getEpochMs(),
+      lastUpdate?.content,
+    );
     isEnded = false;
     lastUpdate = { liveState, statusKey, monotonicMs, content };
     return liveStatus.showStatus(content, isForeground);
@@ -64,6 +81,7 @@ export function startLiveStatusUpdates({ services, live, settings }: RuntimeCore
   }
 
   live.subscribe(syncStatus);
+  connections.subscribe(syncStatus);
   settings.subscribe(syncStatus);
   system.state.subscribe(syncStatus);
   // During a pause the live store can stop changing while its last change is still throttled.

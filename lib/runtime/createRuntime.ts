@@ -83,7 +83,7 @@ export function createRuntime(services: Services): Runtime {
     subscribeToLifecycle(runtime);
     subscribeToWorkoutFeedback(core, devices.connections);
     subscribeToTreadmillSports(core);
-    startLiveStatusUpdates(core);
+    startLiveStatusUpdates(core, devices.connections);
     entitlementManager.startUpdates();
     exportQueue.startProcessing();
     launchState.setState({ status: 'ready' });

@@ -170,3 +170,14 @@ test('without an uploader, Settings points to Share FIT and a workout has no upl
   await expect(getRow(page, 'FIT file')).toBeVisible();
   await expect(page.getByText('Run Club')).toHaveCount(0);
 });
+
+test('a failed connection to the social service names its cause', async ({ app, page }) => {
+  await app.openTab('Settings');
+  await app.setSimulatorState({ isDiskFull: true });
+  await app.pressButton('Run Club Connect');
+  await expect(page.getByText('Couldn’t connect to Run Club. Free some storage')).toBeVisible();
+  await app.setSimulatorState({ isDiskFull: false });
+  await page.evaluate(() => simulator.services.social.store.setState({ outcome: 'error' }));
+  await app.pressButton('Run Club Connect');
+  await expect(page.getByText('Couldn’t connect to Run Club. Check your connection')).toBeVisible();
+});

@@ -62,6 +62,14 @@ test.describe('with several treadmills remembered', () => {
     await expect.poll(() => app.queryDatabase('SELECT treadmillId FROM workouts')).toEqual([{ treadmillId: 'gym' }]);
   });
 
+  test('says that Bluetooth is off, and lists them once it is on', async ({ app, page }) => {
+    await app.setSimulatorState({ bluetoothState: 'poweredOff' });
+    await expect(page.getByRole('dialog')).toContainText('Bluetooth is off');
+    await expect(page.getByText('Not found nearby')).toHaveCount(0);
+    await app.setSimulatorState({ bluetoothState: 'poweredOn' });
+    await expect(page.getByRole('dialog').getByRole('button', { name: /signal$/ })).toHaveCount(2);
+  });
+
   test('starts without the one that connected by itself', async ({ app }) => {
     await app.pressButton('Start without a treadmill');
     await app.fastForward(10);

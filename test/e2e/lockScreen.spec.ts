@@ -20,7 +20,9 @@ test('the lock screen follows a workout through a drop, a pause and Finish', asy
 
   await app.setSimulatorState({ isTreadmillInRange: false });
   await expect(card).toContainText('Reconnecting…');
-  await app.setSimulatorState({ isTreadmillInRange: true });
+  await app.setSimulatorState({ bluetoothState: 'poweredOff' });
+  await expect(card).toContainText('Bluetooth is off');
+  await app.setSimulatorState({ isTreadmillInRange: true, bluetoothState: 'poweredOn' });
   await app.pressButton('Pause');
   await expect(card).toContainText('Paused');
 
