@@ -1,13 +1,21 @@
 import type { ZodType } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { startTimer } from '@/lib/async/clockTimers';
 import { createTaskQueue } from '@/lib/async/createTaskQueue';
-import type { KeyValueStore, ReadonlyStore } from '@/lib/services/types';
+import type { Clock } from '@/lib/services/Clock';
+import type { KeyValueStore, ReadonlyStore, Unsubscribe } from '@/lib/services/types';
+
+const WRITE_RETRY_DELAY_MS = 5000;
+
+type StateUpdate<State> = Partial<State> | ((state: State) => Partial<State>);
 
 export interface PersistedStore<State> extends ReadonlyStore<State> {
   loadState(): Promise<void>;
   /** Changes the state once the write has succeeded, and rejects otherwise. Calls apply in order. */
-  saveState(update: Partial<State> | ((state: State) => Partial<State>)): Promise<void>;
+  saveState(update: StateUpdate<State>): Promise<void>;
+  /** For what has already happened: changes the state even if the write fails, and retries the write on `clock`. */
+  forceState(update: StateUpdate<State>, clock: Clock): Promise<void>;
 }
 
 /** `schema` gives every field a `.catch()` default, so that a missing or invalid field leaves the others whole. */
@@ -18,6 +26,8 @@ export function createPersistedStore<State extends object>(
 ): PersistedStore<State> {
   const { setState, ...store } = createStore<State>(() => schema.parse({}));
   const enqueueTask = createTaskQueue();
+  let cancelRetry: Unsubscribe | undefined;
+
   function parseState(json: string | null): State {
     try {
       return schema.parse(JSON.parse(json ?? '{}'));
@@ -27,8 +37,19 @@ export function createPersistedStore<State extends object>(
     }
   }
 
+  function forceState(update: StateUpdate<State>, clock: Clock): Promise<void> {
+    return enqueueTask(async () => {
+      cancelRetry?.();
+      setState(update);
+      await keyValueStore.setItem(key, JSON.stringify(store.getState())).catch(() => {
+        cancelRetry = startTimer(clock, WRITE_RETRY_DELAY_MS, () => void forceState({}, clock));
+      });
+    });
+  }
+
   return {
     ...store,
+    forceState,
     loadState: () => enqueueTask(async () => setState(parseState(await keyValueStore.getItem(key)))),
     saveState: (update) =>
       enqueueTask(async () => {

@@ -80,8 +80,9 @@ export class EntitlementManager {
     const { data: response } = this.observer.getCurrentResult();
     if (!response) return;
     // The updater runs in the store's write queue, by which time a workout may have started.
-    await this.core.entitlement.saveState(() =>
-      response.active || !hasUnfinishedWorkout(this.core.live.getState()) ? response : {},
+    await this.core.entitlement.forceState(
+      () => (response.active || !hasUnfinishedWorkout(this.core.live.getState()) ? response : {}),
+      this.core.services.clock,
     );
   }
 }

@@ -37,6 +37,25 @@ test('blocks the third start after a relaunch and creates no workout', async () 
   expect(await getWorkoutRows()).toHaveLength(2);
 });
 
+test('applies a start and a purchase on a full disk, and stores them once space is freed', async () => {
+  const writeSpy = jest.spyOn(phone.storage, 'set').mockImplementation((key, value) => {
+    if (['startLog', 'entitlement'].includes(key)) throw new Error('ENOSPC');
+    return Map.prototype.set.call(phone.storage, key, value);
+  });
+  await recordWorkout();
+  await recordWorkout();
+  expect(findStartBlocker(phone.runtime)).toBe('startLimit');
+  expect(await phone.runtime.entitlementManager.purchasePlan('monthly')).toBe('purchased');
+  expect(findStartBlocker(phone.runtime)).toBeNull();
+  await phone.advanceClock(20_000);
+
+  writeSpy.mockRestore();
+  await phone.advanceClock(5000);
+  expect(JSON.parse(phone.storage.get('entitlement')).active).toBe(true);
+  await phone.launchApp();
+  expect(Object.values(getStartCounts())).toEqual([2]);
+});
+
 test.each([
   ['the turn of the year', '2026-12-28T00:00:00+00:00', '2027-01-03T23:59:59+00:00'],
   ['a week 1 that starts in December', '2025-12-29T08:00:00-08:00', '2026-01-04T23:59:59-08:00'],

@@ -28,8 +28,9 @@ export function startWorkout(runtime: Runtime): StartBlocker | 'started' {
     lapDistanceM,
     zones: { maxHr, bounds: zoneBounds },
   });
-  runtime.startLog
-    .saveState(({ counts }) => ({ counts: { ...counts, [weekKey]: (counts[weekKey] ?? 0) + 1 } }))
-    .catch((error) => console.warn(`Failed to count the start for weekKey ${weekKey}`, error));
+  void runtime.startLog.forceState(
+    ({ counts }) => ({ counts: { ...counts, [weekKey]: (counts[weekKey] ?? 0) + 1 } }),
+    runtime.services.clock,
+  );
   return 'started';
 }
