@@ -9,16 +9,22 @@ import type { Database, SqlValue } from './Database';
 
 export type ExportUpdate = Partial<Omit<ExportRecord, keyof ExportKey>>;
 
+type ExportRow = Omit<ExportRecord, 'idempotencyKeys'> & { idempotencyKeys: string };
+
 const KEY_SQL = 'workoutId = ? AND destination = ?';
 
 function encodeValues(fields: Partial<ExportRecord>): SqlValue[] {
-  return Object.values(fields).map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  return Object.values(fields).map((value) => {
+    if (Array.isArray(value)) return JSON.stringify(value);
+    return typeof value === 'boolean' ? Number(value) : value;
+  });
 }
 
 async function selectRecords(database: Database, conditionSql: string, values: SqlValue[]): Promise<ExportRecord[]> {
-  const rows = await database.getAllAsync<ExportRecord>(`SELECT * FROM exportRecords WHERE ${conditionSql}`, values);
+  const rows = await database.getAllAsync<ExportRow>(`SELECT * FROM exportRecords WHERE ${conditionSql}`, values);
   return rows.map((row) => ({
     ...row,
+    idempotencyKeys: JSON.parse(row.idempotencyKeys) as string[],
     isAutoSync: Boolean(row.isAutoSync),
     isManualAttempt: Boolean(row.isManualAttempt),
   }));
@@ -59,11 +65,11 @@ export async function updateExportRecord(
   update: ExportUpdate,
 ): Promise<void> {
   const assignments = Object.keys(update).map((column) => `${column} = ?`);
-  await database.runAsync(`UPDATE exportRecords SET ${assignments.join()} WHERE ${KEY_SQL} AND idempotencyKey = ?`, [
+  await database.runAsync(`UPDATE exportRecords SET ${assignments.join()} WHERE ${KEY_SQL} AND requestId = ?`, [
     ...encodeValues(update),
     record.workoutId,
     record.destination,
-    record.idempotencyKey,
+    record.requestId,
   ]);
 }
 

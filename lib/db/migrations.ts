@@ -76,6 +76,9 @@ export const MIGRATIONS: readonly string[] = [
 
   `ALTER TABLE exportRecords ADD COLUMN sentRevision TEXT;
   UPDATE exportRecords SET sentRevision = 'original' WHERE attemptedAt IS NOT NULL;
+  ALTER TABLE exportRecords RENAME COLUMN idempotencyKey TO requestId;
+  ALTER TABLE exportRecords ADD COLUMN idempotencyKeys TEXT NOT NULL DEFAULT '[]';
+  UPDATE exportRecords SET idempotencyKeys = json_array(requestId) WHERE destination = 'social' AND attemptedAt IS NOT NULL;
   ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
   CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);
 

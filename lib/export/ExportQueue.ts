@@ -150,10 +150,9 @@ export class ExportQueue {
       if (!record) return insertExportRecord(transaction, { ...key, ...request });
       if (record.status !== 'sent') return updateExportRecord(transaction, record, request);
       if (!canResend) return;
-      const idempotencyKey = services.system.createUuid();
       await updateExportRecord(transaction, record, {
         ...request,
-        idempotencyKey,
+        requestId: services.system.createUuid(),
         remoteId: null,
         sentRevision: null,
         automaticAttemptCount: 0,

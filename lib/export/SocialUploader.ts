@@ -1,7 +1,7 @@
 import type { FitFile } from './fitFile';
 
 export interface UploadFile extends FitFile {
-  /** Pass it to a service that deduplicates uploads: it covers a kill between the upload and its response. */
+  /** Pass it to a service that deduplicates uploads: it covers a lost response, and a workout restored from a backup. */
   idempotencyKey: string;
 }
 

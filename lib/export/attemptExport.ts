@@ -34,7 +34,7 @@ function createFailureUpdate(error: ExportFailure): ExportUpdate {
 /** Call it directly before sending: deleting a workout or cancelling its export deletes the record. */
 async function assertNotCancelled({ database }: RuntimeCore, record: ExportRecord): Promise<void> {
   const storedRecord = await getExportRecord(database, record);
-  if (storedRecord?.idempotencyKey !== record.idempotencyKey) throw new ExportCancelledError();
+  if (storedRecord?.requestId !== record.requestId) throw new ExportCancelledError();
 }
 
 async function loadWorkoutData({ database }: RuntimeCore, { workoutId }: ExportRecord): Promise<WorkoutData> {
@@ -70,17 +70,32 @@ async function sendToHealth(
   return { ...SENT_UPDATE, sentRevision: getWorkoutRevision(data.workout) };
 }
 
+/**
+ * A retry repeats its key. The first upload of a revision derives its key, which is therefore the same on a phone
+ * restored from a backup. A later upload of that revision is deliberate, and gets a random one.
+ */
+function selectIdempotencyKey(
+  { workoutId, requestId, sentRevision, idempotencyKeys }: ExportRecord,
+  revision: string,
+): string {
+  if (sentRevision !== null) return idempotencyKeys[0];
+  const contentKey = `${workoutId}:${revision}`;
+  return idempotencyKeys.includes(contentKey) ? requestId : contentKey;
+}
+
 /** Also stores a remote id that arrives after the timeout. */
 async function uploadWorkout(core: RuntimeCore, social: SocialUploader, record: ExportRecord): Promise<string> {
   const data = await loadWorkoutData(core, record);
   const revision = getWorkoutRevision(data.workout);
   const sentRevision = (record.sentRevision ?? revision) === revision ? revision : UNKNOWN_REVISION;
+  const idempotencyKey = selectIdempotencyKey(record, revision);
+  const idempotencyKeys = [...new Set([idempotencyKey, ...record.idempotencyKeys])];
   // Stored first, because the service may keep a file whose response never arrives.
-  await updateExportRecord(core.database, record, { sentRevision });
+  await updateExportRecord(core.database, record, { sentRevision, idempotencyKeys });
   await assertNotCancelled(core, record);
   const { name, bytes } = createFitFile(data);
-  const remoteId = await social.upload({ name, bytes, idempotencyKey: record.idempotencyKey });
-  await saveDelivery(core, record, { remoteId, sentRevision });
+  const remoteId = await social.upload({ name, bytes, idempotencyKey });
+  await saveDelivery(core, record, { remoteId, sentRevision, idempotencyKeys });
   return remoteId;
 }
 
@@ -97,7 +112,7 @@ async function sendToSocial(core: RuntimeCore, record: ExportRecord): Promise<Ex
         ...createFailureUpdate('Upload refused'),
         remoteId: null,
         sentRevision: null,
-        idempotencyKey: system.createUuid(),
+        requestId: system.createUuid(),
       });
       throw new ExportError('Upload refused');
     }

@@ -35,9 +35,11 @@ export interface ExportRecord {
   /** The runner requested the next attempt, so it does not count as automatic. */
   isManualAttempt: boolean;
   /** The same on every retry, and new when the workout is sent again. */
-  idempotencyKey: string;
+  requestId: string;
+  /** Each key that an upload of this workout has used, the latest first. */
+  idempotencyKeys: string[];
   remoteId: string | null;
-  /** The `getWorkoutRevision` of the destination's copy, or null if nothing was sent with this `idempotencyKey`. */
+  /** The `getWorkoutRevision` of the destination's copy, or null if nothing was sent with this `requestId`. */
   sentRevision: string | null;
   error: ExportFailure | null;
   /** Epoch milliseconds. It rises with every attempt, even after the phone's clock is set back. */

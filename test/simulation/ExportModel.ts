@@ -20,7 +20,7 @@ export class ExportModel {
     social.store.subscribe(({ uploads }, previous) => {
       for (const { idempotencyKey } of uploads.slice(previous.uploads.length)) {
         const [result] = phone.database.connection.exec(
-          'SELECT workoutId FROM exportRecords WHERE idempotencyKey = ?',
+          'SELECT workoutId FROM exportRecords WHERE instr(idempotencyKeys, ?)',
           [idempotencyKey],
         );
         this.checkDelivery('social', String(result?.values[0][0]));
