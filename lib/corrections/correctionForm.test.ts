@@ -71,7 +71,7 @@ describe('trim', () => {
 describe('distance', () => {
   test('an untouched field keeps the exact distance', () => {
     expect(evaluateInput({}, { units: 'mi' })).toMatchObject({
-      distanceText: '3.36',
+      distanceText: '3.35',
       result: { preview: { distanceM: 5400, correction: null } },
     });
     const { workout } = deriveCorrectedData({ distanceText: '5,5' });

@@ -11,6 +11,8 @@ export const MISSING_VALUE = '—';
 
 const UNIT_NAMES: Record<Units, string> = { km: 'kilometre', mi: 'mile' };
 const MAX_PACE_SEC = 3599;
+/** Floating-point error and, in miles, the fraction that a console drops when it sends 1.00 mi as 1609 m. */
+const DISTANCE_TOLERANCES_M: Record<Units, number> = { km: 1e-6, mi: 1 };
 
 function createQuantity(value: string | undefined, unit: string, spokenUnit: string): Quantity {
   if (value === undefined) return { value: MISSING_VALUE, unit, spoken: 'not available' };
@@ -44,8 +46,11 @@ export function formatDuration(durationSec: number): Quantity {
   };
 }
 
+/** Truncates, as consoles do, so that no distance shows before it is covered. */
 export function formatDistance(distanceM: number | null, units: Units, fractionDigits = 2): Quantity {
-  const value = distanceM === null ? undefined : (distanceM / METERS_PER_UNIT[units]).toFixed(fractionDigits);
+  const scale = 10 ** fractionDigits;
+  const distance = distanceM === null ? null : (distanceM + DISTANCE_TOLERANCES_M[units]) / METERS_PER_UNIT[units];
+  const value = distance === null ? undefined : (Math.floor(distance * scale) / scale).toFixed(fractionDigits);
   return createQuantity(value, units, `${UNIT_NAMES[units]}s`);
 }
 

@@ -26,6 +26,10 @@ test('reports 5 km at the speed’s own pace when it integrates to 1% less than 
   expect(computeDurationsSec(1250, () => ({ speedMps: 3.96 }))[2]).toBe(1263);
 });
 
+test('reports the mile when the counter ends at 1609 m', () => {
+  expect(computeDurationsSec(403, (t) => t === 403 && { speedMps: 1, distanceM: 1609 })).toEqual([250, 403]);
+});
+
 test('reports no 1 km when only an early first step completes it', () => {
   expect(computeDurationsSec(230, (t) => ({ distanceM: Math.ceil(t / 25) * 100 }))).toEqual([]);
 });

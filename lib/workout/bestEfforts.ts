@@ -5,7 +5,8 @@ import type { Sample, TrackPoint } from './types';
 
 export const EFFORT_DISTANCES = [
   { distanceM: 1000, label: '1 km' },
-  { distanceM: METERS_PER_UNIT.mi, label: '1 mile' },
+  // A console sends 1.00 mi in whole metres.
+  { distanceM: Math.floor(METERS_PER_UNIT.mi), label: '1 mile' },
   { distanceM: 5000, label: '5 km' },
   { distanceM: 10_000, label: '10 km' },
   { distanceM: 21_097.5, label: 'Half marathon' },
