@@ -51,7 +51,12 @@ test('gives a fresh install the same rows and byte-identical FIT files', async (
     lapDistanceM: 402.336,
     lapMarksSec: [10, 300],
     sport: 'walk',
-    correction: { keptRange: { startSec: 30, endSec: 800 }, distanceM: 2414.016, recordedSport: 'run' },
+    correction: {
+      countsIdleTime: true,
+      keptRange: { startSec: 30, endSec: 800 },
+      distanceM: 2414.016,
+      recordedSport: 'run',
+    },
   });
 
   const target = await launchPhone();

@@ -71,7 +71,8 @@ function findKeptRange(countedSamples: readonly Sample[], startTrimSec: number, 
 /** Returns metres, or null for an empty field. */
 function parseDistance(text: string, units: Units, durationSec: number): ParseResult<number | null> {
   if (text.trim() === '') return { value: null, error: null };
-  const maxDistance = formatDistance(durationSec * MAX_AVERAGE_SPEED_MPS, units);
+  const maxDistanceM = Math.max(durationSec * MAX_AVERAGE_SPEED_MPS, MIN_DISTANCE * METERS_PER_UNIT[units]);
+  const maxDistance = formatDistance(maxDistanceM, units);
   const maxSpeed = joinQuantity(formatSpeed(MAX_AVERAGE_SPEED_MPS, units));
   const schema = z
     .number()
