@@ -21,12 +21,7 @@ const entitlementSchema = z.object({
 
 /** `saveState` never rejects: the stored value is a cache, and a full disk must not withhold a purchase. */
 export function createEntitlementStore(keyValueStore: KeyValueStore): PersistedStore<Entitlement> {
-  const cache: KeyValueStore = {
-    getItem: (key) => keyValueStore.getItem(key),
-    setItem: (key, value) =>
-      keyValueStore.setItem(key, value).catch((error) => console.warn('Failed to cache the entitlement', error)),
-  };
-  return createPersistedStore<Entitlement>(cache, 'entitlement', entitlementSchema);
+  return createPersistedStore<Entitlement>(keyValueStore, 'entitlement', entitlementSchema);
 }
 
 export function selectTier({ active }: Entitlement): Tier {
