@@ -1,10 +1,11 @@
-import { Redirect, router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { Redirect, router, useFocusEffect, useNavigation } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { useLiveState } from '@/lib/hooks/useRuntime';
 
 import { LiveWorkoutView } from './LiveWorkoutView';
 import { PendingStartView } from './PendingStartView';
+import { useIsStartRequested } from './startRequest';
 
 /** The lock screen's link pushes a second Activity when another screen, such as Devices, covers the first. */
 function useDismissDuplicate(): void {
@@ -20,10 +21,8 @@ function useDismissDuplicate(): void {
 
 export function ActivityScreen(): ReactElement | null {
   useDismissDuplicate();
-  const { start } = useLocalSearchParams<{ start?: string }>();
   const workoutId = useLiveState(({ workout }) => workout?.id);
-  const isRecoverable = useLiveState(({ recoverableWorkout }) => recoverableWorkout !== null);
-  const [isStartRequested] = useState(start === '1' && !isRecoverable);
+  const isStartRequested = useIsStartRequested();
   const [shownWorkoutId, setShownWorkoutId] = useState(workoutId);
   if (workoutId && workoutId !== shownWorkoutId) setShownWorkoutId(workoutId);
   const isEmpty = !shownWorkoutId && !isStartRequested;
@@ -31,9 +30,7 @@ export function ActivityScreen(): ReactElement | null {
   useFocusEffect(
     useCallback(() => {
       if (isEmpty) router.dismissTo('/');
-      // The request is used once, so that a reload cannot start a workout.
-      else if (start) router.setParams({ start: undefined });
-    }, [isEmpty, start]),
+    }, [isEmpty]),
   );
 
   if (workoutId) return <LiveWorkoutView workoutId={workoutId} />;

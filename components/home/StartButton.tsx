@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useState } from 'react';
 
+import { requestPendingStart } from '@/components/activity/startRequest';
 import { openUpgrade } from '@/components/billing/ProGate';
 import { Button } from '@/components/ui/button';
 import type { DeviceIdentity } from '@/lib/bluetooth/types';
@@ -26,7 +27,7 @@ export function StartButton(): ReactElement {
     if (blocker === 'startLimit') return openUpgrade();
     if (blocker === 'unfinishedWorkout') return router.navigate('/activity');
     if (devices.isTreadmillChoiceRequired()) return setIsPickerOpen(true);
-    if (devices.connections.getState().treadmill?.status !== 'connected') return router.navigate('/activity?start=1');
+    if (devices.connections.getState().treadmill?.status !== 'connected') return requestPendingStart();
     beginRecording();
   }
 

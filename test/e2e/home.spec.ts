@@ -32,6 +32,19 @@ test('creates no workout while no treadmill is connected', async ({ app, page })
   expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
 });
 
+test('a link to Activity starts no workout, even after a cancelled Start', async ({ app, page }) => {
+  await app.pressButton('Start workout');
+  await expect(page).toHaveURL('/activity');
+  await page.goBack();
+  await expect(page.getByText('Waiting for your treadmill')).toHaveCount(0);
+  for (const openLink of [() => page.goForward(), () => app.launchApp('/activity?start=1')]) {
+    await openLink();
+    await app.pairDevices();
+    await expect(page.getByRole('button', { name: 'Start workout' })).toBeVisible();
+    expect(await page.evaluate(() => simulator.runtime.startLog.getState().counts)).toEqual({});
+  }
+});
+
 test.describe('with several treadmills remembered', () => {
   test.beforeEach(async ({ app, page }) => {
     const addGymTreadmill = () =>
