@@ -3,10 +3,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ProSaveButton } from '@/components/billing/ProGate';
 import { DiscardChangesGuard } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { CONTENT_WIDTH_CLASSES, Screen } from '@/components/shell/Screen';
-import { Button } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { useToast } from '@/components/ui/toast';
@@ -54,7 +54,13 @@ export function LayoutEditor({ title, initialLayout }: { title: string; initialL
       isScrollable={false}
       title={title}
       leading={<BackButton />}
-      footer={<Button className="grow" label="Save" isBusy={save.isPending || save.isSuccess} onPress={submitDraft} />}
+      footer={
+        <ProSaveButton
+          feature={draft.forTv ? 'customTvLayout' : 'customLayouts'}
+          isBusy={save.isPending || save.isSuccess}
+          onPress={submitDraft}
+        />
+      }
     >
       <View
         className={mergeClasses('flex-1', size && size.width >= MIN_TWO_COLUMN_WIDTH_DP && 'flex-row')}

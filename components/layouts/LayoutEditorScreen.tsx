@@ -45,7 +45,7 @@ export function LayoutEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const title = id === 'tv' ? 'TV screen' : `${id === 'new' ? 'New' : 'Edit'} screen`;
   return (
-    <ProGate feature={id === 'tv' ? 'customTvLayout' : 'customLayouts'} title={title}>
+    <ProGate isForm feature={id === 'tv' ? 'customTvLayout' : 'customLayouts'} title={title}>
       <LayoutLoader key={id} routeId={id} title={title} />
     </ProGate>
   );

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { ProRow } from '@/components/billing/ProGate';
+import { LAPSE_MESSAGE, ProRow } from '@/components/billing/ProGate';
 import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { resolveSettings } from '@/lib/billing/resolveSettings';
@@ -34,6 +34,7 @@ export function WorkoutSection(): ReactElement {
     useTier(),
   );
   const saveSettings = useSaveSettings();
+  const isLapDistanceUnlocked = useIsUnlocked('customLapDistance');
   const [editedField, setEditedField] = useState<'maxHr' | 'lapDistanceM' | null>(null);
   const formatInput = (distanceM: number): string => formatLapDistanceInput(distanceM, units);
   return (
@@ -95,7 +96,9 @@ export function WorkoutSection(): ReactElement {
             value: formatInput(distanceM),
             label: formatLapDistance(distanceM),
           }))}
-          parseText={(text) => parseLapDistance(text, units, lapDistanceM)}
+          parseText={(text) =>
+            isLapDistanceUnlocked ? parseLapDistance(text, units, lapDistanceM) : { value: null, error: LAPSE_MESSAGE }
+          }
           onSave={(value) => saveSettings({ lapDistanceM: value })}
           onClose={() => setEditedField(null)}
         />

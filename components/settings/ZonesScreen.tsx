@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { ProGate } from '@/components/billing/ProGate';
+import { ProGate, ProSaveButton } from '@/components/billing/ProGate';
 import { DiscardChangesGuard } from '@/components/shell/DiscardChanges';
 import { BackButton, navigateBack } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { ListSection } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useIsUnlocked, useRuntime } from '@/lib/hooks/useRuntime';
 import { describeZoneRange, parseZoneBounds } from '@/lib/settings/zoneBounds';
 import { ZONE_COLOR_TOKENS } from '@/lib/theme/palette';
 import { usePalette } from '@/lib/theme/usePalette';
@@ -24,6 +24,7 @@ const TITLE = 'Heart-rate zones';
 function ZonesForm(): ReactElement {
   const { maxHr, zoneBounds } = useStore(useRuntime().settings);
   const saveSettings = useSaveSettings();
+  const isUnlocked = useIsUnlocked('customZones');
   const palette = usePalette();
   const [texts, setTexts] = useState(zoneBounds.map(String));
   const [status, setStatus] = useState<'editing' | 'rejected' | 'saved'>('editing');
@@ -50,7 +51,7 @@ function ZonesForm(): ReactElement {
           {invalidIndex >= 0 && (
             <Text variant="error" className="w-full">{`Not saved. Check zone ${invalidIndex + 1}.`}</Text>
           )}
-          <Button className="grow" label="Save" onPress={submitForm} />
+          <ProSaveButton feature="customZones" onPress={submitForm} />
         </>
       }
     >
@@ -71,7 +72,7 @@ function ZonesForm(): ReactElement {
               value={texts[index]}
               error={status === 'rejected' ? error : null}
               onChangeText={(text) => setTexts(texts.map((other, otherIndex) => (otherIndex === index ? text : other)))}
-              onSubmitEditing={submitForm}
+              onSubmitEditing={isUnlocked ? submitForm : undefined}
             />
           </View>
         ))}
@@ -84,7 +85,7 @@ function ZonesForm(): ReactElement {
 
 export function ZonesScreen(): ReactElement {
   return (
-    <ProGate feature="customZones" title={TITLE}>
+    <ProGate isForm feature="customZones" title={TITLE}>
       <ZonesForm />
     </ProGate>
   );
