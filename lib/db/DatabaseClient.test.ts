@@ -9,7 +9,7 @@ import { deleteWorkout, getWorkout } from './workouts';
 const { workout, samples } = generateWorkout({
   seed: 1,
   startedAt: 0,
-  durationSec: 600,
+  durationSec: 4001,
   title: `'); DROP TABLE workouts; -- 🏃`,
 });
 const insertWorkout = (transaction) => insertCompletedWorkout(transaction, workout, samples);
@@ -41,7 +41,7 @@ test('rolls back a failed transaction without touching an overlapping one', asyn
     }),
   ]);
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
-  expect(await getSamples(database, workout.id)).toHaveLength(600);
+  expect(await getSamples(database, workout.id)).toHaveLength(4001);
 });
 
 test('reports a database that does not open, and opens it on retry', async () => {

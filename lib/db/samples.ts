@@ -3,6 +3,9 @@ import type { Sample } from '@/lib/workout/types';
 import type { Database } from './Database';
 import { WORKOUT_KEY_SQL } from './workouts';
 
+/** Bounds the memory that SQLite needs to compile one statement. */
+const MAX_INSERT_ROW_COUNT = 2000;
+
 /** A sample as its integer columns. Rows cross the native bridge as one JSON text, which is far faster than one object each. */
 export type SampleRow = [
   t: number,
@@ -48,12 +51,14 @@ export function decodeSampleRow(row: SampleRow): Sample {
 
 /** Idempotent, so that a write whose result is unknown can be repeated. */
 export async function insertSamples(database: Database, workoutId: string, samples: readonly Sample[]): Promise<void> {
-  await database.runAsync(
-    `INSERT OR REPLACE INTO samples
-     SELECT ${WORKOUT_KEY_SQL}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM json_each(?)`,
-    [workoutId, JSON.stringify(samples.map(encodeSampleRow))],
-  );
+  for (let index = 0; index < samples.length; index += MAX_INSERT_ROW_COUNT) {
+    // Rows hold only numbers and nulls, whose JSON is valid SQL. Literals insert over twice as fast as json_each.
+    const rowsJson = JSON.stringify(samples.slice(index, index + MAX_INSERT_ROW_COUNT).map(encodeSampleRow));
+    const rowsSql = `(${rowsJson.slice(2, -2).replaceAll('],[', '),(')})`;
+    await database.runAsync(`INSERT OR REPLACE INTO samples SELECT ${WORKOUT_KEY_SQL}, * FROM (VALUES ${rowsSql})`, [
+      workoutId,
+    ]);
+  }
 }
 
 export async function getSampleRows(database: Database, workoutId: string): Promise<SampleRow[]> {
