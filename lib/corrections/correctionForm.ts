@@ -4,10 +4,10 @@ import { formatDistance, formatDuration, formatSpeed, joinQuantity } from '@/lib
 import { METERS_PER_UNIT, type Units } from '@/lib/format/units';
 import { parseDecimal, type ParseResult } from '@/lib/input/parseDecimal';
 import { parseDuration } from '@/lib/input/parseDuration';
-import { deriveWorkoutData } from '@/lib/workout/deriveWorkoutData';
+import { buildKeptPoints, deriveFromKeptPoints } from '@/lib/workout/deriveWorkoutData';
 import { MAX_AVERAGE_SPEED_MPS, projectDistance } from '@/lib/workout/scaleTrack';
-import { excludeRanges } from '@/lib/workout/track';
-import type { Sample, Sport, TimeRange, TrackPoint, Workout, WorkoutData } from '@/lib/workout/types';
+import { excludeRanges, getDistanceAt } from '@/lib/workout/track';
+import type { Sample, Sport, TimeRange, TrackPoint, Workout } from '@/lib/workout/types';
 
 import { applyCorrection, type CorrectionValues } from './correctWorkout';
 
@@ -90,8 +90,7 @@ function parseDistance(text: string, units: Units, durationSec: number): ParseRe
 function projectStoredDistance(workout: Workout, samples: readonly Sample[], keptPoints: TrackPoint[]): number | null {
   const { correction } = workout;
   if (!correction?.distanceM) return null;
-  const { points } = deriveWorkoutData({ ...workout, correction: { ...correction, distanceM: null } }, samples);
-  return projectDistance(points, correction.distanceM, keptPoints) || null;
+  return projectDistance(buildKeptPoints(workout, samples), correction.distanceM, keptPoints) || null;
 }
 
 export function evaluateCorrectionForm(
@@ -100,27 +99,26 @@ export function evaluateCorrectionForm(
   input: CorrectionInput,
   units: Units,
 ): CorrectionFormState {
-  const derivePreview = (values: CorrectionValues): WorkoutData =>
-    deriveWorkoutData(applyCorrection(workout, values), samples);
   const countedSamples = input.countsIdleTime ? samples : excludeRanges(samples, workout.idleRanges);
   const startTrim = parseTrim(input.startTrimText, countedSamples.length);
   const endTrim = parseTrim(input.endTrimText, countedSamples.length - (startTrim.value ?? 0));
   const keptRange = findKeptRange(countedSamples, startTrim.value ?? 0, endTrim.value ?? 0);
   const trimValues = { sport: input.sport, countsIdleTime: input.countsIdleTime, keptRange, distanceM: null };
-  const { workout: trimmedWorkout, points } = derivePreview(trimValues);
+  const points = buildKeptPoints(applyCorrection(workout, trimValues), samples);
+  const recordedDistanceM = getDistanceAt(points, points.length);
 
   const distance =
     input.distanceText === null
       ? { value: projectStoredDistance(workout, samples, points), error: null }
-      : parseDistance(input.distanceText, units, trimmedWorkout.durationSec);
-  const currentDistanceM = distance.value ?? trimmedWorkout.distanceM;
+      : parseDistance(input.distanceText, units, points.length);
+  const currentDistanceM = distance.value ?? recordedDistanceM;
   const distanceText =
     input.distanceText ?? (currentDistanceM > 0 ? formatDistance(currentDistanceM, units).value : '');
 
   const errors = { startTrim: startTrim.error, endTrim: endTrim.error, distance: distance.error };
-  const state = { errors, distanceText, recordedDistanceM: trimmedWorkout.distanceM };
+  const state = { errors, distanceText, recordedDistanceM };
   if (Object.values(errors).some((error) => error !== null)) return { ...state, result: null };
   const values = { ...trimValues, distanceM: distance.value };
-  const preview = distance.value === null ? trimmedWorkout : derivePreview(values).workout;
+  const preview = deriveFromKeptPoints(applyCorrection(workout, values), points).workout;
   return { ...state, result: { values, preview } };
 }
