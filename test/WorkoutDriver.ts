@@ -16,8 +16,11 @@ export class WorkoutDriver {
 
   private constructor(readonly phone: SimulatedPhone) {}
 
-  static async createDriver(kinds: readonly DeviceKind[] = DEVICE_KINDS): Promise<WorkoutDriver> {
-    const driver = new WorkoutDriver(await SimulatedPhone.createPhone());
+  static async createDriver(
+    kinds: readonly DeviceKind[] = DEVICE_KINDS,
+    databaseBytes?: Uint8Array,
+  ): Promise<WorkoutDriver> {
+    const driver = new WorkoutDriver(await SimulatedPhone.createPhone(databaseBytes));
     await driver.phone.launchApp();
     for (const kind of kinds) await driver.connectDevice(kind);
     return driver;

@@ -15,6 +15,14 @@ export const INITIAL_EPOCH_MS = Date.UTC(2027, 0, 5, 18);
 export class AppDriver {
   constructor(readonly page: Page) {}
 
+  async installApp() {
+    await this.page.addInitScript((epochMs) => {
+      const state = { timeScale: 0, time: { monotonicMs: 1e10, epochMs, realEpochMs: 0 } };
+      localStorage.simulator ??= JSON.stringify({ state, version: 0 });
+    }, INITIAL_EPOCH_MS);
+    await this.launchApp();
+  }
+
   /** Loads `path` in a new process; on an open app this is a force-quit. */
   async launchApp(path = '/') {
     await this.page.goto(path);
@@ -69,12 +77,8 @@ export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, provideFixture) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
-    await page.addInitScript((epochMs) => {
-      const state = { timeScale: 0, time: { monotonicMs: 1e10, epochMs, realEpochMs: 0 } };
-      localStorage.simulator ??= JSON.stringify({ state, version: 0 });
-    }, INITIAL_EPOCH_MS);
     const app = new AppDriver(page);
-    await app.launchApp();
+    await app.installApp();
     await provideFixture(app);
     expect(pageErrors).toEqual([]);
   },
