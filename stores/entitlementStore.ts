@@ -19,7 +19,6 @@ const entitlementSchema = z.object({
   checkedAt: z.number().nullable().catch(null),
 });
 
-/** `saveState` never rejects: the stored value is a cache, and a full disk must not withhold a purchase. */
 export function createEntitlementStore(keyValueStore: KeyValueStore): PersistedStore<Entitlement> {
   return createPersistedStore<Entitlement>(keyValueStore, 'entitlement', entitlementSchema);
 }

@@ -5,9 +5,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { BackButton } from '@/components/shell/Header';
 import { Screen } from '@/components/shell/Screen';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/error-text';
 import { ListRow, type ListRowProps } from '@/components/ui/list';
 import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import type { ProFeature } from '@/lib/billing/tier';
 import { useIsUnlocked } from '@/lib/hooks/useRuntime';
 
@@ -60,9 +60,7 @@ export function ProSaveButton({
   if (useIsUnlocked(feature)) return <Button className="grow" label="Save" {...button} />;
   return (
     <>
-      <Text role="alert" variant="error" className="w-full">
-        {LAPSE_MESSAGE}
-      </Text>
+      <ErrorText className="w-full">{LAPSE_MESSAGE}</ErrorText>
       <Button className="grow" icon={Lock} label="Upgrade" onPress={openUpgrade} />
     </>
   );

@@ -8,7 +8,7 @@ import { ListRow, ListSection, SwitchRow } from '@/components/ui/list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { resolveSettings } from '@/lib/billing/resolveSettings';
 import { formatHeartRate, joinQuantity } from '@/lib/format/quantities';
-import { useRuntime, useTier } from '@/lib/hooks/useRuntime';
+import { useIsUnlocked, useRuntime, useTier } from '@/lib/hooks/useRuntime';
 import { parseDecimal } from '@/lib/input/parseDecimal';
 import {
   formatLapDistance,

@@ -70,7 +70,6 @@ describe('purchase', () => {
   });
 
   test('grants Pro when the cache cannot be written', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
     const setItem = jest.fn().mockRejectedValue(new Error('ENOSPC'));
     await phone.launchApp({ keyValueStore: { ...phone.services.keyValueStore, setItem } });
     expect(await purchasePlan()).toBe('purchased');
