@@ -22,7 +22,7 @@ export interface FakeServices {
   system: FakeSystem;
 }
 
-/** `keyValueStore` holds what the outside world remembers across a force-quit, such as a subscription. */
+/** `keyValueStore` persists the state of the fakes across a force-quit, such as a subscription. */
 export function createFakeServices(clock: Clock, keyValueStore: KeyValueStore): FakeServices {
   return {
     billing: new FakeBilling(clock, keyValueStore),

@@ -18,7 +18,7 @@ export interface PersistedStore<State> extends ReadonlyStore<State> {
   forceState(update: StateUpdate<State>, clock: Clock): Promise<void>;
 }
 
-/** `schema` gives every field a `.catch()` default, so that a missing or invalid field leaves the others whole. */
+/** `schema` gives every field a `.catch()` default, so that a missing or invalid field does not reset the others. */
 export function createPersistedStore<State extends object>(
   keyValueStore: KeyValueStore,
   key: string,

@@ -26,16 +26,16 @@ export interface DeviceConnection {
   deviceId: string;
   name: string;
   status: 'connecting' | 'connected';
-  /** The device has not answered for 15 seconds. The app keeps trying. */
+  /** The device has not responded for 15 seconds. Retries continue. */
   isOverdue: boolean;
 }
 
 export type ConnectionFailure = 'incompatible' | 'unreachable';
 
-/** A kind is null while the app neither holds nor seeks a connection to one. */
+/** A kind is null while it has no open or pending connection. */
 export interface ConnectionState extends Record<AdvertisedKind, DeviceConnection | null> {
   bluetoothState: BluetoothState;
-  /** Why the app gave up on the device that the runner chose last. */
+  /** Why the connection to the last selected device was abandoned. */
   failure: { deviceId: string; reason: ConnectionFailure } | null;
 }
 
@@ -52,7 +52,7 @@ export function createConnectionStore(): StoreApi<ConnectionState> {
 export interface ScanResult extends DeviceIdentity {
   /** In dBm. */
   rssi: number | null;
-  /** The first `rssi`, as a sort key that does not move a row under the runner's finger. */
+  /** The first `rssi`, as a stable sort key. */
   initialRssi: number | null;
 }
 

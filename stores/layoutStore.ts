@@ -5,7 +5,7 @@ import type { KeyValueStore } from '@/lib/services/types';
 
 import { createPersistedStore, type PersistedStore } from './createPersistedStore';
 
-// An invalid layout parses as null, which leaves the others whole.
+// An invalid layout parses as null, so the others still load.
 const storedLayoutSchema = screenLayoutSchema.nullable().catch(null);
 
 const layoutStateSchema = z.object({

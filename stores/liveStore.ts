@@ -10,7 +10,7 @@ import type { ZoneConfig } from '@/lib/workout/zones';
 export interface LiveWorkout extends LiveLaps {
   id: string;
   state: Exclude<WorkoutState, 'completed'>;
-  /** `idle`: nothing moved for 30 minutes. No pause ends by itself once `areDevicesReleased`. */
+  /** `idle`: nothing moved for 30 minutes. No pause ends automatically once `areDevicesReleased`. */
   pauseReason: PauseReason | null;
   /** True after 4 hours of pause: the devices and the background service are no longer held for this workout. */
   areDevicesReleased: boolean;
@@ -22,7 +22,7 @@ export interface LiveWorkout extends LiveLaps {
   /** The devices of this workout that are disconnected. */
   droppedDevices: readonly DeviceKind[];
   /** The treadmill is connected but has sent nothing for 5 seconds. */
-  isTreadmillSilent: boolean;
+  isTreadmillDataStale: boolean;
   /** The last write failed. Its samples are kept and written again. */
   hasWriteError: boolean;
 }

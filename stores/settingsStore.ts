@@ -27,7 +27,7 @@ export const PORTABLE_SETTING_KEYS = portableSettingsSchema.keyof().options;
 export interface Settings extends PortableSettings {
   autoSync: { health: boolean; social: boolean };
   socialConnected: boolean;
-  /** The portable settings saved on this installation, which tells a chosen default from an untouched one. */
+  /** The portable settings saved on this installation, to distinguish a chosen default from an unset value. */
   chosenKeys: string[];
   lastBackup: LocalStart | null;
   /** Epoch milliseconds. The backup reminder counts the workouts that started later. */

@@ -4,6 +4,7 @@ import { SimulatedPhone } from '@/dev/phone/SimulatedPhone';
 import { HEART_RATE_MEASUREMENT, TREADMILL_DATA } from '@/lib/bluetooth/gatt';
 import { DEVICE_KINDS, type DeviceKind, type TreadmillReading } from '@/lib/bluetooth/types';
 import { getWorkoutData } from '@/lib/db/workoutData';
+import { startWorkout } from '@/lib/runtime/startWorkout';
 import type { WorkoutData } from '@/lib/workout/types';
 import type { LiveWorkout } from '@/stores/liveStore';
 
@@ -55,6 +56,12 @@ export class WorkoutDriver {
       bluetooth.emitPacket('hr', HEART_RATE_MEASUREMENT, encodeHeartRate(this.hr));
       await phone.advanceClock(500);
     }
+  }
+
+  /** Sends two seconds of packets first, so that the counters have a baseline. */
+  async startWorkout(overrides?: TreadmillReading | null): Promise<void> {
+    await this.runSeconds(2, overrides);
+    startWorkout(this.phone.runtime);
   }
 
   getLiveWorkout(): LiveWorkout | null {

@@ -53,7 +53,7 @@ export function restoreBytes(
   return restoreBackup(phone.runtime, { ...DEFAULT_OPTIONS, ...options });
 }
 
-/** All that is stored for each completed workout, and its FIT file. */
+/** The stored rows of each completed workout, and its FIT file. */
 export async function readHistory({ database }: SimulatedPhone): Promise<object[]> {
   const workoutIds = await getCompletedWorkoutIds(database);
   return Promise.all(

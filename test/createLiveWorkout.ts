@@ -13,7 +13,7 @@ export function createLiveWorkout(overrides: Partial<LiveWorkout> = {}): LiveWor
     distanceM: 3420,
     kcal: 246,
     droppedDevices: [],
-    isTreadmillSilent: false,
+    isTreadmillDataStale: false,
     hasWriteError: false,
     currentLap: { index: 3, durationSec: 134, distanceM: 420 },
     lastLap: { index: 2, durationSec: 321, distanceM: 1000 },

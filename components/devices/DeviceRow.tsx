@@ -12,7 +12,7 @@ import { StatusDot } from './StatusDot';
 import { useConnectionStatus } from './useConnectionStatus';
 
 /** At the default text size. With less room for the name, the signal moves under it. */
-const MIN_NAME_WIDTH = 110;
+const MIN_NAME_WIDTH_DP = 110;
 
 interface DeviceRowProps {
   entry: DeviceEntry;
@@ -33,7 +33,7 @@ export function DeviceRow({ entry, badge, onPress }: DeviceRowProps): ReactEleme
       onPress={onPress}
       className={`min-h-16 flex-row flex-wrap items-center gap-x-3 gap-y-1 border-t border-border px-4 py-3 ${onPress ? 'active:bg-muted' : 'active:bg-card'}`}
     >
-      <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_NAME_WIDTH * fontScale }}>
+      <View className="shrink grow gap-0.5" style={{ flexBasis: MIN_NAME_WIDTH_DP * fontScale }}>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" className="max-w-full">
             {name}

@@ -15,7 +15,7 @@ import { joinQuantity } from '@/lib/format/quantities';
 import { useRuntime, useSystemState } from '@/lib/hooks/useRuntime';
 
 /** At the default text size. The chips stack when two do not fit. */
-const MIN_CHIP_WIDTH = 150;
+const MIN_CHIP_WIDTH_DP = 150;
 
 const CHIPS = {
   treadmill: { label: 'Treadmill', icon: Footprints },
@@ -42,7 +42,7 @@ function DeviceChip({ kind }: { kind: DeviceKind }): ReactElement {
       aria-label={[label, connection?.name, statusLabel, status?.reading?.spoken].filter(Boolean).join(', ')}
       onPress={() => router.navigate('/devices')}
       className="min-h-14 shrink grow flex-row items-center gap-2.5 rounded-lg border border-border bg-card px-3 py-2 active:bg-muted"
-      style={{ flexBasis: MIN_CHIP_WIDTH * fontScale }}
+      style={{ flexBasis: MIN_CHIP_WIDTH_DP * fontScale }}
     >
       <Icon as={icon} />
       <View className="flex-1">

@@ -13,8 +13,8 @@ import type { TvScaleProps } from './TvFrame';
 import { TvIdleView } from './TvIdleView';
 
 /** Three fit in a row. */
-const TOTAL_WIDTH = 280;
-const UNIT_WIDTH = 56;
+const TOTAL_WIDTH_DP = 280;
+const UNIT_WIDTH_DP = 56;
 const VALUE_FONT_SIZE = 76;
 
 function TvTotal({ label, quantity, scale }: TvScaleProps & { label: string; quantity: Quantity }): ReactElement {
@@ -27,11 +27,11 @@ function TvTotal({ label, quantity, scale }: TvScaleProps & { label: string; qua
       role="group"
       aria-label={`${label} ${spoken}`}
       className="items-center"
-      style={{ width: TOTAL_WIDTH * scale }}
+      style={{ width: TOTAL_WIDTH_DP * scale }}
     >
       <View className="flex-row items-baseline" style={{ height: lineHeight, gap: 6 * scale }}>
         <SizedText
-          fontSize={fitValueFontSize(value, TOTAL_WIDTH - (hasUnit ? UNIT_WIDTH : 0), VALUE_FONT_SIZE) * scale}
+          fontSize={fitValueFontSize(value, TOTAL_WIDTH_DP - (hasUnit ? UNIT_WIDTH_DP : 0), VALUE_FONT_SIZE) * scale}
           lineHeight={lineHeight}
           className={value === MISSING_VALUE ? 'text-muted-foreground' : 'font-bold'}
         >

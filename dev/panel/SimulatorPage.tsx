@@ -54,9 +54,9 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
 
   const isWide = width >= MIN_WIDE_WINDOW_SIZE.width && height >= MIN_WIDE_WINDOW_SIZE.height;
   const isWindowLandscape = width > height;
-  // A browser cannot turn its window, so at phone size the app turns inside it.
-  const isTurned = orientationLock !== null && (orientationLock === 'landscape') !== isWindowLandscape;
-  const turnedStyle = { width: height, height: width, transform: [{ rotate: '90deg' }] };
+  // A browser cannot rotate its window, so at phone size the app rotates inside it.
+  const isRotated = orientationLock !== null && (orientationLock === 'landscape') !== isWindowLandscape;
+  const rotatedStyle = { width: height, height: width, transform: [{ rotate: '90deg' }] };
   const phoneSize = (orientationLock ? orientationLock === 'landscape' : isLandscape) ? LANDSCAPE_SIZE : PORTRAIT_SIZE;
   const frameStyle = {
     maxWidth: phoneSize.width + 2 * BEZEL_PX,
@@ -77,7 +77,7 @@ export function SimulatorPage({ simulator, tabLock }: PanelProps & { tabLock: Pr
           className={
             isWide ? 'h-full w-full overflow-hidden rounded-[32px] border-black ring-1 ring-input' : 'h-full w-full'
           }
-          style={isWide ? frameStyle : isTurned && turnedStyle}
+          style={isWide ? frameStyle : isRotated && rotatedStyle}
         >
           <AppRoot runtime={simulator.runtime} />
         </View>

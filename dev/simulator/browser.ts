@@ -4,7 +4,7 @@ const DEFAULT_FONT_SIZE_PX = 16;
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 const TAB_LOCK_NAME = 'simulator';
 
-function followMediaQuery(query: string, onChange: (isMatch: boolean) => void): void {
+function observeMediaQuery(query: string, onChange: (isMatch: boolean) => void): void {
   const mediaQuery = matchMedia(query);
   mediaQuery.addEventListener('change', () => onChange(mediaQuery.matches));
   onChange(mediaQuery.matches);
@@ -13,11 +13,11 @@ function followMediaQuery(query: string, onChange: (isMatch: boolean) => void): 
 /** The browser's colour scheme, motion setting, font size and locale stand in for the phone's. */
 export function followBrowserSettings(system: FakeSystem): void {
   // NativeWind on the web reads the `dark` class, not the system setting.
-  followMediaQuery('(prefers-color-scheme: dark)', (isDark) => {
+  observeMediaQuery('(prefers-color-scheme: dark)', (isDark) => {
     document.documentElement.classList.toggle('dark', isDark);
     system.state.setState({ colorScheme: isDark ? 'dark' : 'light' });
   });
-  followMediaQuery('(prefers-reduced-motion: reduce)', (isReducedMotionEnabled) =>
+  observeMediaQuery('(prefers-reduced-motion: reduce)', (isReducedMotionEnabled) =>
     system.state.setState({ isReducedMotionEnabled }),
   );
   system.localeUnits = ['US', 'GB'].includes(new Intl.Locale(navigator.language).region ?? '') ? 'mi' : 'km';

@@ -19,7 +19,7 @@ export interface TracePlayback {
   pausesWithBelt: boolean;
 }
 
-/** The world around the phone. It is kept in localStorage, so that it goes on through a reload. */
+/** The simulated devices, storage and clocks. It persists in localStorage across a reload. */
 export interface SimulatorState {
   speedKmh: number;
   inclinePct: number;

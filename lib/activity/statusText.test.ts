@@ -7,7 +7,7 @@ test.each([
   [{}, 'poweredOff', 'Recording · 18:37 · 3.42 km'],
   [{ droppedDevices: ['hr'] }, 'poweredOn', 'Reconnecting… · 18:37 · 3.42 km'],
   [{ droppedDevices: ['hr'] }, 'poweredOff', 'Bluetooth is off · 18:37 · 3.42 km'],
-  [{ isTreadmillSilent: true }, 'poweredOn', 'No data from treadmill · 18:37 · 3.42 km'],
+  [{ isTreadmillDataStale: true }, 'poweredOn', 'No data from treadmill · 18:37 · 3.42 km'],
   [{ hasWriteError: true, pauseReason: 'manual' }, 'poweredOn', 'Couldn’t save · 18:37 · 3.42 km'],
   [{ pauseReason: 'manual', distanceM: null }, 'poweredOn', 'Paused · 18:37'],
 ] as const)('formats the status line of %j with Bluetooth %s', (overrides, bluetoothState, expectedText) => {

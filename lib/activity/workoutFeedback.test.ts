@@ -56,7 +56,7 @@ test('lets the screen sleep once the devices are released, until Resume', async 
   expect(system.announcements).toEqual(['Workout paused', 'Workout resumed']);
 });
 
-test('reports a silent treadmill, and then the idle pause', async () => {
+test('reports stale treadmill data, and then the idle pause', async () => {
   const { driver, listNoticeTexts } = await startRecording();
   expect(listNoticeTexts()).toEqual([]);
   await driver.runSeconds(6, null);

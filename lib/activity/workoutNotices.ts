@@ -12,7 +12,7 @@ const BLUETOOTH_TITLES: Partial<Record<BluetoothState, string>> = {
 
 type NoticeSource = Pick<
   LiveWorkout,
-  'pauseReason' | 'areDevicesReleased' | 'droppedDevices' | 'isTreadmillSilent' | 'hasWriteError'
+  'pauseReason' | 'areDevicesReleased' | 'droppedDevices' | 'isTreadmillDataStale' | 'hasWriteError'
 >;
 
 export interface WorkoutNotice {
@@ -30,8 +30,8 @@ export interface WorkoutStatus {
 
 /** The fields that notices depend on, none of which changes each second. */
 export function selectNoticeSource(workout: LiveWorkout): NoticeSource {
-  const { pauseReason, areDevicesReleased, droppedDevices, isTreadmillSilent, hasWriteError } = workout;
-  return { pauseReason, areDevicesReleased, droppedDevices, isTreadmillSilent, hasWriteError };
+  const { pauseReason, areDevicesReleased, droppedDevices, isTreadmillDataStale, hasWriteError } = workout;
+  return { pauseReason, areDevicesReleased, droppedDevices, isTreadmillDataStale, hasWriteError };
 }
 
 function describePause({ pauseReason, areDevicesReleased }: NoticeSource): string {
@@ -50,7 +50,7 @@ function findConnectionNotice(source: NoticeSource, connections: ConnectionState
     if (bluetoothTitle) return { type: 'bluetooth', title: bluetoothTitle, detail, deviceKinds };
     return { type: 'drop', title: 'Reconnecting…', detail, deviceKinds };
   }
-  if (!source.isTreadmillSilent || pauseReason) return null;
+  if (!source.isTreadmillDataStale || pauseReason) return null;
   return { type: 'noData', title: 'No data from treadmill', detail: 'Timer still running', deviceKinds: ['treadmill'] };
 }
 

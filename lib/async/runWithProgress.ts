@@ -22,7 +22,7 @@ export async function runWithProgress<Item>(
   reportProgress(0);
   for (const [index, item] of items.entries()) {
     await processItem(item);
-    // A macrotask between items lets touches, renders and Bluetooth packets through.
+    // A macrotask between items yields to touches, renders and Bluetooth packets.
     await new Promise((resolve) => setTimeout(resolve, 0));
     reportProgress(index + 1);
   }

@@ -38,7 +38,7 @@ function hasLayout(state: LayoutState, layout: ScreenLayout): boolean {
   );
 }
 
-/** Appends the layouts that this phone lacks, while it has room. Its own layouts, default and TV layout stay. */
+/** Appends the layouts that this phone lacks, up to the limit. Its own layouts, default and TV layout stay. */
 export function mergeLayouts(local: LayoutState, backup: LayoutState): Merge<LayoutState> {
   const update = { ...local, customLayouts: [...local.customLayouts] };
   const merge = { update, addedCount: 0, skippedCount: 0 };

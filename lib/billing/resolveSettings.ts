@@ -4,7 +4,7 @@ import type { Settings } from '@/stores/settingsStore';
 
 import { canUseFeature, type Tier } from './tier';
 
-/** The settings that apply on `tier`. Custom values stay stored, so a renewal brings them back. */
+/** The settings that apply on `tier`. Custom values stay stored, so a renewal restores them. */
 export function resolveSettings(settings: Settings, tier: Tier): Settings {
   return {
     ...settings,

@@ -10,7 +10,7 @@ const READING_KEYS: Record<Capability, keyof TreadmillReading> = {
   energy: 'kcal',
 };
 
-/** Works out what a treadmill reports during one connection. What its records carry overrides its feature bits. */
+/** Detects a treadmill's capabilities during one connection. The fields of its records override its feature bits. */
 export class CapabilityTracker {
   private readonly observed = new Set<Capability>(['speed']);
   private firstRecordMs: number | null = null;

@@ -89,7 +89,7 @@ export class DeviceManager {
     this.updateLinks();
   }
 
-  /** In a gym, the treadmill that connects by itself may carry a stranger, so Start asks when there is another. */
+  /** In a gym, another runner may be using the preferred treadmill, so Start asks when a second is remembered. */
   isTreadmillChoiceRequired(): boolean {
     if (this.services.clock.getMonotonicMs() - this.treadmillChoiceMs < CHOICE_EXPIRY_MS) return false;
     const selectedId = this.getSelectedDevice('treadmill')?.id;
@@ -180,7 +180,7 @@ export class DeviceManager {
     this.connections.setState({ failure: { deviceId: device.id, reason: 'incompatible' } });
   }
 
-  /** A treadmill or a monitor is sought without limit. An unknown device may accept no connection at all. */
+  /** A treadmill or a monitor is retried indefinitely. An unknown device may accept no connection at all. */
   private handleOverdueLink(kind: AdvertisedKind): void {
     const connection = this.connections.getState()[kind];
     if (!connection || connection.isOverdue) return;

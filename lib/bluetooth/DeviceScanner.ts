@@ -13,12 +13,12 @@ const REFRESH_INTERVAL_MS = 1000;
 const STALE_TIMEOUT_MS = 15_000;
 const SETTLE_TIMEOUT_MS = 10_000;
 
-interface Sighting extends Advertisement {
+interface ScanEntry extends Advertisement {
   initialRssi: number | null;
   lastSeenMs: number;
 }
 
-function createScanResult({ deviceId, name, rssi, initialRssi, serviceIds }: Sighting): ScanResult {
+function createScanResult({ deviceId, name, rssi, initialRssi, serviceIds }: ScanEntry): ScanResult {
   const idSuffix = deviceId.replace(/\W/g, '').slice(-4).toUpperCase();
   return {
     id: deviceId,
@@ -32,7 +32,7 @@ function createScanResult({ deviceId, name, rssi, initialRssi, serviceIds }: Sig
 /** Runs the app's one scan, while a screen asks for it, the app is in the foreground and Bluetooth is on. */
 export class DeviceScanner {
   readonly state = createScanStore();
-  private readonly sightings = new Map<string, Sighting>();
+  private readonly entries = new Map<string, ScanEntry>();
   private request: { isUnfiltered: boolean; subscriptions: Unsubscribe[] } | null = null;
   private scan: { startMs: number; refreshMs: number; stopScan: Unsubscribe } | null = null;
 
@@ -89,7 +89,7 @@ export class DeviceScanner {
     this.state.setState({ status: 'scanning' });
     const stopScan = bluetooth.startScan(
       this.request.isUnfiltered ? null : Object.values(SERVICE_IDS),
-      (advertisement) => this.addSighting(advertisement),
+      (advertisement) => this.upsertEntry(advertisement),
       (failure) => this.stopScan(failure),
     );
     this.scan = { startMs: clock.getMonotonicMs(), refreshMs: -Infinity, stopScan };
@@ -99,14 +99,14 @@ export class DeviceScanner {
   private stopScan(status: 'idle' | ScanFailure): void {
     this.scan?.stopScan();
     this.scan = null;
-    this.sightings.clear();
+    this.entries.clear();
     this.state.setState({ ...this.state.getInitialState(), status });
   }
 
   /** The name and the services may come in separate advertising packets. */
-  private addSighting({ deviceId, name, rssi, serviceIds }: Advertisement): void {
-    const previous = this.sightings.get(deviceId);
-    this.sightings.set(deviceId, {
+  private upsertEntry({ deviceId, name, rssi, serviceIds }: Advertisement): void {
+    const previous = this.entries.get(deviceId);
+    this.entries.set(deviceId, {
       deviceId,
       name: name ?? previous?.name ?? null,
       rssi: rssi ?? previous?.rssi ?? null,
@@ -122,14 +122,14 @@ export class DeviceScanner {
     const nowMs = this.services.clock.getMonotonicMs();
     if (!scan || nowMs - scan.refreshMs < REFRESH_INTERVAL_MS) return;
     scan.refreshMs = nowMs;
-    for (const { deviceId, lastSeenMs } of this.sightings.values()) {
-      if (nowMs - lastSeenMs >= STALE_TIMEOUT_MS) this.sightings.delete(deviceId);
+    for (const { deviceId, lastSeenMs } of this.entries.values()) {
+      if (nowMs - lastSeenMs >= STALE_TIMEOUT_MS) this.entries.delete(deviceId);
     }
     for (const kind of DEVICE_KINDS) {
       const connection = this.connections.getState()[kind];
       if (connection?.status !== 'connected') continue;
       this.services.bluetooth.readRssi(connection.deviceId).then(
-        (rssi) => this.scan === scan && this.addSighting({ ...connection, rssi, serviceIds: [SERVICE_IDS[kind]] }),
+        (rssi) => this.scan === scan && this.upsertEntry({ ...connection, rssi, serviceIds: [SERVICE_IDS[kind]] }),
         // The read fails when the device has just dropped.
         () => undefined,
       );
@@ -138,7 +138,7 @@ export class DeviceScanner {
   }
 
   private publishResults(): void {
-    const results = [...this.sightings.values()].map(createScanResult);
+    const results = [...this.entries.values()].map(createScanResult);
     const isSettled = this.scan !== null && this.scan.refreshMs - this.scan.startMs >= SETTLE_TIMEOUT_MS;
     this.state.setState((state) => replaceEqualDeep(state, { ...state, results, isSettled }), true);
   }

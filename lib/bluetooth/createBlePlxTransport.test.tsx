@@ -162,7 +162,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
   });
 });
 
-test('on iOS a request stays pending with no timeout, and does not hold up another device', async () => {
+test('on iOS a request stays pending with no timeout, and does not block another device', async () => {
   const { native, transport, onDrop } = createFixture('ios');
   native.absentIds.add('A');
   const request = transport.connectDevice('A', onDrop);

@@ -16,7 +16,7 @@ export interface BlePlatform {
 }
 
 const ANDROID_12_API_LEVEL = 31;
-/** On Android a request holds up every other request and the scan until it ends, by default after about 30 s. */
+/** On Android a request blocks every other request and the scan until it ends, by default after about 30 s. */
 const ANDROID_CONNECT_TIMEOUT_MS = 8000;
 /** Core Bluetooth's value for an unavailable reading. */
 const UNAVAILABLE_RSSI = 127;

@@ -22,7 +22,7 @@ export function expandUuid(assignedId: string): string {
   return `0000${assignedId}-0000-1000-8000-00805f9b34fb`;
 }
 
-/** Gives the 16-bit id of a lower-case UUID in the Bluetooth base range. A vendor's UUID is returned whole. */
+/** Returns the 16-bit id of a lower-case UUID in the Bluetooth base range. A vendor's UUID is returned unchanged. */
 export function shortenUuid(uuid: string): string {
   const assignedId = uuid.slice(4, 8);
   return uuid === expandUuid(assignedId) ? assignedId : uuid;

@@ -49,11 +49,11 @@ export function listDevices(
 }
 
 /** Below the range that Bluetooth reports, so that a device with no signal sorts last. */
-const MISSING_RSSI = -128;
+const MISSING_RSSI_DBM = -128;
 
 /** The treadmills that Start offers, nearest first. */
 export function listTreadmillChoices(entries: DeviceEntry[]): DeviceEntry[] {
   return entries
     .filter(({ kind, isRemembered }) => kind === 'treadmill' && isRemembered)
-    .sort((left, right) => (right.initialRssi ?? MISSING_RSSI) - (left.initialRssi ?? MISSING_RSSI));
+    .sort((left, right) => (right.initialRssi ?? MISSING_RSSI_DBM) - (left.initialRssi ?? MISSING_RSSI_DBM));
 }

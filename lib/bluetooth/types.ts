@@ -2,7 +2,7 @@ export const DEVICE_KINDS = ['treadmill', 'hr'] as const;
 
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
-/** `unknown`: the device advertises neither service, so only its characteristics can tell its kind. */
+/** `unknown`: the device advertises neither service, so only its characteristics determine its kind. */
 export type AdvertisedKind = DeviceKind | 'unknown';
 
 export const ADVERTISED_KINDS: readonly AdvertisedKind[] = [...DEVICE_KINDS, 'unknown'];

@@ -31,7 +31,7 @@ test('reads back a workout and its samples unchanged, and deletes all its rows',
   );
 });
 
-test('rolls back a failed transaction without touching an overlapping one', async () => {
+test('rolls back a failed transaction without affecting an overlapping one', async () => {
   const { database } = await phone.launchApp();
   const results = await Promise.allSettled([
     database.runTransaction(insertWorkout),

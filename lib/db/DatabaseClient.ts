@@ -36,7 +36,7 @@ async function migrateSchema(connection: Database): Promise<void> {
 }
 
 /**
- * One connection behind one queue. expo-sqlite's own transactions take in concurrent statements,
+ * One connection behind one queue. expo-sqlite's own transactions include concurrent statements,
  * and an overlapping one rolls back the first.
  */
 export class DatabaseClient implements Database {

@@ -27,7 +27,7 @@ async function getKilometreBest() {
   return (await getBestEfforts(database)).entries[0].effort;
 }
 
-test('marks only an effort that beats every earlier one, in any order of insertion', async () => {
+test('marks only an effort that is faster than every earlier one, in any order of insertion', async () => {
   const [tie, faster, first] = [await storeRun(3, 5), await storeRun(2, 5), await storeRun(1, 4)];
   expect(await getNewBestEfforts(database, first)).toEqual([{ label: '1 km', durationSec: 250, isCurrent: false }]);
   expect(await getNewBestEfforts(database, faster)).toEqual([

@@ -84,7 +84,7 @@ export class ExportQueue {
     return records.map((record) => ({ ...record, currentRevision, isHeld: this.isExportHeld(record) }));
   }
 
-  /** Queues an export, or retries a failed one; a sent one is left alone. Resolves once the request is stored. */
+  /** Queues an export, or retries a failed one; a sent one is not changed. Resolves once the request is stored. */
   requestExport(workoutId: string, destination: SyncDestination): Promise<void> {
     return this.enqueueManualExport({ workoutId, destination }, false);
   }
@@ -115,7 +115,7 @@ export class ExportQueue {
   }
 
   async setAutoSync(destination: SyncDestination, isEnabled: boolean): Promise<void> {
-    // If an earlier cancellation failed to write, enabling must not revive its exports.
+    // If an earlier cancellation failed to write, enabling must not send its exports.
     if (isEnabled) await this.deleteCancelledExports(destination);
     await this.core.settings.saveState(({ autoSync }) => ({ autoSync: { ...autoSync, [destination]: isEnabled } }));
   }

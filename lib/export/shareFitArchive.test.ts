@@ -50,7 +50,7 @@ test('archives each completed workout under a distinct name, with the bytes that
   );
 });
 
-test('lets a write through between workouts, and skips a workout deleted meanwhile', async () => {
+test('yields to a write between workouts, and skips a workout deleted meanwhile', async () => {
   await shareArchive(() => void deleteWorkout(phone.runtime.database, workoutIds[1]));
   expect(Object.keys(unzipSync(await readSharedFile(0)))).toEqual(['2027-01-02 Run 🏃.fit', '2027-01-02 Hills.fit']);
 });

@@ -19,7 +19,7 @@ export class FitWriter {
   byteOffset = HEADER_BYTE_COUNT;
   private readonly definitionKeys: string[] = [];
 
-  /** Makes room for `byteCount` more bytes. It may replace `view`. */
+  /** Ensures capacity for `byteCount` more bytes. It may replace `view`. */
   reserveBytes(byteCount: number): void {
     const requiredByteCount = this.byteOffset + byteCount;
     if (requiredByteCount <= this.view.byteLength) return;

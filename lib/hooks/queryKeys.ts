@@ -1,6 +1,6 @@
 import type { Periods } from '@/lib/progress/calendar';
 
-/** Everything read from the workout tables sits under `workouts`, so one invalidation refreshes every view. */
+/** Every query of the workout tables has the prefix `workouts`, so one invalidation refreshes every view. */
 export const queryKeys = {
   workouts: ['workouts'],
   history: ['workouts', 'history'],

@@ -27,6 +27,6 @@ export interface LiveStatusContent {
 export interface LiveStatus {
   /** Updates the status, or starts one if `canStart`. Both systems allow a start only in the foreground. */
   showStatus(content: LiveStatusContent, canStart: boolean): Promise<void>;
-  /** Also removes a status that an earlier process left behind. Idempotent. */
+  /** Also removes a status of an earlier process. Idempotent. */
   endStatus(): Promise<void>;
 }

@@ -8,8 +8,7 @@ let phone;
 beforeEach(async () => {
   driver = await WorkoutDriver.createDriver();
   phone = driver.phone;
-  await driver.runSeconds(2);
-  startWorkout(phone.runtime);
+  await driver.startWorkout();
 });
 
 const countStoredSamples = async () => (await getSamples(phone.database, driver.getLiveWorkout().id)).length;
@@ -48,10 +47,10 @@ test('returns to recording when the runner continues without a dropped device', 
   expect(driver.getLiveWorkout()).toMatchObject({ state: 'recording', droppedDevices: [] });
 });
 
-test('reports a silent treadmill without a gap, and expires its fields after 5 s', async () => {
+test('reports stale treadmill data without a gap, and expires its fields after 5 s', async () => {
   await driver.runSeconds(10);
   await driver.runSeconds(10, null);
-  expect(driver.getLiveWorkout()).toMatchObject({ state: 'recording', isTreadmillSilent: true, distanceM: 30 });
+  expect(driver.getLiveWorkout()).toMatchObject({ state: 'recording', isTreadmillDataStale: true, distanceM: 30 });
   const samples = await getSamples(phone.database, driver.getLiveWorkout().id);
   expect(samples[13].speedMps).toBe(3);
   expect(samples[14]).toEqual({

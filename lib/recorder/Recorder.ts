@@ -21,7 +21,7 @@ export type StartOptions = Pick<WorkoutParameters, 'sport' | 'createdByTier' | '
 export interface RecorderHooks {
   /** Runs inside the transaction that completes a workout. */
   onComplete: CompletionHook;
-  /** Disconnects a device that the workout does not use, so that it cannot bring in a stranger's run. */
+  /** Disconnects a device that the workout does not use, so that another runner's data is not recorded. */
   disconnectDevice(kind: DeviceKind): void;
 }
 
@@ -41,7 +41,7 @@ export class Recorder {
   private readonly sensors = new Sensors();
   private session: Session | null = null;
   private unfinishedWorkout: UnfinishedWorkout | null = null;
-  /** What the unfinished workout's treadmill has sent while the recovery banner shows. */
+  /** Records from the unfinished workout's treadmill, which Resume replays. */
   private readonly recordsSinceLaunch: TimedRecord[] = [];
   private pendingFinish: Promise<string> | null = null;
 
@@ -73,7 +73,7 @@ export class Recorder {
       switch (event.type) {
         case 'connected':
           this.sensors.handleConnection(event.kind, event.deviceId, nowMs);
-          return recording?.adoptConnectedDevices();
+          return recording?.addConnectedDevices();
         case 'disconnected':
           if (event.isIntentional) recording?.removeDevice(event.kind);
           return this.sensors.handleDisconnection(event.kind, nowMs);
@@ -155,7 +155,7 @@ export class Recorder {
   private openSession(recording: Recording): void {
     this.session = this.createSession(recording);
     this.unfinishedWorkout = null;
-    recording.adoptConnectedDevices();
+    recording.addConnectedDevices();
     this.flushSamples();
     this.core.live.setState({ recoverableWorkout: null, finishedWorkoutId: null });
   }
@@ -172,7 +172,7 @@ export class Recorder {
     return id;
   }
 
-  /** A command of the runner's is written at once. */
+  /** Applies `command` and writes at once. */
   private applyCommand(command: (recording: Recording, nowMs: number) => void): void {
     const { session } = this;
     if (!session || this.pendingFinish) return;
@@ -215,7 +215,7 @@ export class Recorder {
       distanceM,
       kcal: resolveKcal(kcal, distanceM ?? 0),
       droppedDevices: recording.getDroppedDevices(),
-      isTreadmillSilent: this.sensors.isTreadmillSilent(nowMs),
+      isTreadmillDataStale: this.sensors.isTreadmillDataStale(nowMs),
       hasWriteError: writer.hasError,
     };
   }

@@ -18,7 +18,7 @@ export class RecordingWriter {
   hasError = false;
   private lastAttemptSec: number;
   private wasPausedAtLastAttempt = false;
-  /** A write that has not begun will take in all later samples, so a slow database builds no backlog. */
+  /** A queued write will include all later samples, so a slow database builds no backlog. */
   private isWriteQueued = false;
 
   constructor(

@@ -53,7 +53,7 @@ test('keeps recording after a Resume on a stopped belt, until the belt has moved
   expect(driver.getLiveWorkout()).toMatchObject({ pauseReason: 'belt', durationSec: 20 });
 });
 
-test('treats neither a drop nor a silence as a stop', async () => {
+test('treats neither a drop nor missing packets as a stop', async () => {
   await runBelt(3, 50);
   await runBelt(3, 20, null);
   driver.setInRange('treadmill', false);
@@ -87,7 +87,7 @@ test.each([40, 2400])('counts a belt that runs through a whole drop of %i s', as
   await expectTotals({ durationSec: 60 + dropSec, distanceM: 3 * (60 + dropSec) });
 });
 
-test('counts a belt that ran while the app was down', async () => {
+test('counts a belt that ran between a crash and the relaunch', async () => {
   await runBelt(3, 50);
   await runBelt(0, 2);
   driver.phone.killApp();

@@ -7,8 +7,7 @@ const ZERO_COUNTERS = { distanceM: 0, kcal: 0, elapsedSec: 0 };
 async function startRecording(initialConsole = {}, overrides = {}) {
   const driver = await WorkoutDriver.createDriver();
   Object.assign(driver.treadmill, initialConsole);
-  await driver.runSeconds(2, overrides);
-  startWorkout(driver.phone.runtime);
+  await driver.startWorkout(overrides);
   return driver;
 }
 
@@ -38,7 +37,7 @@ test('takes the next value as the baseline when the counter has expired at Start
   await expectTotals(driver, { distanceM: 30 });
 });
 
-test('does not credit an earlier total that a long-stopped console reveals after Start', async () => {
+test('does not credit an earlier total that a long-stopped console reports after Start', async () => {
   const driver = await WorkoutDriver.createDriver();
   Object.assign(driver.treadmill, { speedMps: 0, distanceM: 900 });
   await driver.runSeconds(300, ZERO_COUNTERS);
@@ -48,7 +47,7 @@ test('does not credit an earlier total that a long-stopped console reveals after
   await expectTotals(driver, { distanceM: 30 });
 });
 
-test('takes a small hidden total as the baseline when the elapsed time leaps with it', async () => {
+test('takes a small earlier total as the baseline when the elapsed time jumps with it', async () => {
   const driver = await startRecording({ speedMps: 0, distanceM: 120, kcal: 12, elapsedSec: 40 }, ZERO_COUNTERS);
   driver.treadmill.speedMps = 3;
   await driver.runSeconds(11);
@@ -87,7 +86,7 @@ test('detects a reset during a drop from the elapsed time', async () => {
   await expectTotals(driver, { distanceM: 570 });
 });
 
-test('ignores an elapsed time that wraps while the counters go on', async () => {
+test('ignores an elapsed time that wraps while the counters keep rising', async () => {
   const driver = await startRecording();
   await driver.runSeconds(30);
   driver.treadmill.elapsedSec = 0;
@@ -135,7 +134,7 @@ test('integrates speed, the first 200 m included, when the counters stay at 0', 
   await expectTotals(driver, { distanceM: 600, kcal: null });
 });
 
-test('does not credit twice when a frozen counter catches up', async () => {
+test('does not credit twice when a stalled counter jumps to the true total', async () => {
   const driver = await startRecording();
   await driver.runSeconds(50);
   await driver.runSeconds(100, { distanceM: driver.treadmill.distanceM });
@@ -153,7 +152,7 @@ test('stores speed 0 and no distance when a stopped treadmill repeats its last s
   expect(points[54].speedMps).toBe(0);
 });
 
-test('integrates no stale speed while the elapsed time has been frozen since connecting', async () => {
+test('integrates no stale speed while the elapsed time has been stalled since connecting', async () => {
   const overrides = { speedMps: 3, distanceM: undefined };
   const driver = await WorkoutDriver.createDriver();
   Object.assign(driver.treadmill, { speedMps: 0, elapsedSec: 600 });

@@ -1,10 +1,8 @@
-import { startWorkout } from '@/lib/runtime/startWorkout';
 import { WorkoutDriver } from '@/test/WorkoutDriver';
 
 async function recordFiveMinutes(kinds?) {
   const driver = await WorkoutDriver.createDriver(kinds);
-  await driver.runSeconds(2);
-  startWorkout(driver.phone.runtime);
+  await driver.startWorkout();
   await driver.runSeconds(300);
   return driver;
 }

@@ -4,8 +4,7 @@ import { WorkoutDriver } from '@/test/WorkoutDriver';
 async function recordUntilCrash({ downtimeSec, isPaused = false, beforeRelaunch = (_phone) => {} }) {
   const driver = await WorkoutDriver.createDriver();
   const { phone } = driver;
-  await driver.runSeconds(2);
-  startWorkout(phone.runtime);
+  await driver.startWorkout();
   await driver.runSeconds(53);
   if (isPaused) phone.runtime.recorder.pauseWorkout();
   await phone.flushPromises();
@@ -60,8 +59,7 @@ test('credits both runs when the console is reset and restarted before Resume', 
 test('counts a long run that began after a crash', async () => {
   const driver = await WorkoutDriver.createDriver();
   driver.treadmill.speedMps = 0;
-  await driver.runSeconds(2);
-  startWorkout(driver.phone.runtime);
+  await driver.startWorkout();
   await driver.runSeconds(10);
   driver.phone.killApp();
   driver.treadmill.speedMps = 3;
@@ -72,8 +70,7 @@ test('counts a long run that began after a crash', async () => {
 
 test('credits nothing from a treadmill that the runner had continued without', async () => {
   const driver = await WorkoutDriver.createDriver();
-  await driver.runSeconds(2);
-  startWorkout(driver.phone.runtime);
+  await driver.startWorkout();
   await driver.runSeconds(100);
   driver.phone.runtime.devices.disconnectDevice('treadmill');
   await driver.runSeconds(100);
@@ -101,8 +98,7 @@ test('counts none of a downtime of three days', async () => {
 test('credits nothing from a treadmill that the runner removed before the crash', async () => {
   const driver = await WorkoutDriver.createDriver();
   const { phone } = driver;
-  await driver.runSeconds(2);
-  startWorkout(phone.runtime);
+  await driver.startWorkout();
   await driver.runSeconds(10);
   phone.runtime.devices.disconnectDevice('treadmill');
   await driver.runSeconds(100);

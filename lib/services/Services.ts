@@ -11,7 +11,7 @@ import type { Clock } from './Clock';
 import type { SystemService } from './SystemService';
 import type { ExternalDisplay, KeyValueStore, NetworkMonitor } from './types';
 
-/** Everything outside the app. Each entry point hands in its own. */
+/** The app's external dependencies, which each entry point injects. */
 export interface Services {
   billing: BillingService;
   bluetooth: BleTransport;

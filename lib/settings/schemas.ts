@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { METERS_PER_UNIT } from '@/lib/format/units';
 import { LAP_DISTANCE_LIMITS_M } from '@/lib/workout/laps';
-import { MAX_HR_LIMITS, ZONE_BOUND_LIMITS, ZONE_COUNT } from '@/lib/workout/zones';
+import { MAX_HR_LIMITS, ZONE_BOUND_LIMITS_PCT, ZONE_COUNT } from '@/lib/workout/zones';
 
 const INTEGER_MESSAGE = 'Enter a whole number';
 
@@ -22,8 +22,8 @@ export const lapDistanceSchema = createRangeSchema(
 );
 
 export const zoneBoundSchema = createRangeSchema(
-  ZONE_BOUND_LIMITS,
-  `Zones must be between ${ZONE_BOUND_LIMITS.min}% and ${ZONE_BOUND_LIMITS.max}%`,
+  ZONE_BOUND_LIMITS_PCT,
+  `Zones must be between ${ZONE_BOUND_LIMITS_PCT.min}% and ${ZONE_BOUND_LIMITS_PCT.max}%`,
 ).int(INTEGER_MESSAGE);
 
 export const zoneBoundsSchema = z

@@ -13,7 +13,7 @@ export interface LiveLap {
 export interface LiveLaps {
   currentLap: LiveLap;
   lastLap: LiveLap | null;
-  /** From tap to tap, uncut by automatic laps. Null before the first tap on Lap. */
+  /** Bounded by lap marks only. Null before the first lap mark. */
   intervals: { current: LiveLap; last: LiveLap } | null;
   /** Duration of the last whole mile. */
   lastMileSec: number | null;
@@ -29,7 +29,7 @@ function measureLastMileSec({ points }: Track): number | null {
   return endM > 0 ? Math.round(findTimerSecAt(points, endM) - findTimerSecAt(points, endM - METERS_PER_UNIT.mi)) : null;
 }
 
-/** Follows the laps of a growing track, looking only at the part that a later distance step can still change. */
+/** Tracks laps incrementally, recomputing only the part that a later distance step can still change. */
 class BoundaryTracker {
   private track: Track | null = null;
   private boundaries = [TRACK_START];

@@ -4,7 +4,7 @@ import { createOdometer, creditIncrement, type Odometer } from './odometer';
 import { Sensors } from './Sensors';
 import { resolveKcal } from './totals';
 import { appendToTrack, buildTrack, type Track } from './track';
-import type { Silence } from './TreadmillSensor';
+import type { Outage } from './TreadmillSensor';
 import type { Sample, Workout, WorkoutState } from './types';
 
 const IDLE_TIMEOUT_SEC = 30 * 60;
@@ -12,14 +12,14 @@ const IDLE_TIMEOUT_SEC = 30 * 60;
 const MIN_INTERVAL_SEC = 2;
 const RELEASE_TIMEOUT_SEC = 4 * 3600;
 
-/** `idle` and `belt` end by themselves when the belt moves. */
+/** `idle` and `belt` end automatically when the belt moves. */
 export type PauseReason = 'manual' | 'idle' | 'belt';
 
 /** What a recording holds besides its samples, ranges and lap marks. It is stored as JSON with each write. */
 export interface RecordingState {
   /** The last second that has been sampled or skipped. */
   t: number;
-  /** An idle pause keeps storing samples, because it may turn out to have been a drop. */
+  /** An idle pause keeps storing samples, because a later record can reclassify it as a drop. */
   pause: { reason: PauseReason; startSec: number } | null;
   /** The last second with a moving belt or, until the belt has moved, with a heart rate. */
   lastActiveSec: number | null;
@@ -69,7 +69,7 @@ export class Recording {
     if (state.pause?.reason === 'idle') this.workout = { ...workout, idleRanges: workout.idleRanges.slice(0, -1) };
   }
 
-  /** The workout as it stands, with an open idle pause closed at the current second. Its totals are not kept up. */
+  /** A snapshot with an open idle pause closed at the current second. Its totals are not updated. */
   getWorkout(): Workout {
     const { pause, t } = this.state;
     const workout = { ...this.workout, state: this.getWorkoutState() };
@@ -91,7 +91,7 @@ export class Recording {
     return pause !== null && t - pause.startSec >= RELEASE_TIMEOUT_SEC;
   }
 
-  adoptConnectedDevices(): void {
+  addConnectedDevices(): void {
     const { connectedIds } = this.sensors;
     this.state.usedDevices = DEVICE_KINDS.filter(
       (kind) => connectedIds[kind] !== null || this.state.usedDevices.includes(kind),
@@ -118,7 +118,7 @@ export class Recording {
   /** Fills the time since a crash as a drop. */
   fillDowntime(nowMs: number): void {
     const { t, lastActiveSec } = this.state;
-    // A workout without devices has no idle pause, and would gain days.
+    // A workout without devices has no idle pause, so the whole downtime would count.
     if (lastActiveSec === null && this.convertToSec(nowMs) - t >= RELEASE_TIMEOUT_SEC) this.pauseTimer();
     this.emitSamples(nowMs, new Sensors(), true);
   }
@@ -127,15 +127,15 @@ export class Recording {
     const { state } = this;
     const increment = this.sensors.treadmill.applyRecord(reading, nowMs);
     const speedMps = this.sensors.treadmill.values.getValue('speedMps', nowMs);
-    const isHeld = state.pause?.reason === 'manual' || this.areDevicesReleased();
-    const silenceShare = increment.silence && this.resolveSilence(increment.silence);
-    if (speedMps && this.sensors.treadmill.counters.wasBeltMoving && !isHeld) {
+    const requiresManualResume = state.pause?.reason === 'manual' || this.areDevicesReleased();
+    const outageFraction = increment.outage && this.resolveOutage(increment.outage);
+    if (speedMps && this.sensors.treadmill.counters.wasBeltMoving && !requiresManualResume) {
       this.endPause();
       this.canBeltPause = true;
     }
-    const share = silenceShare ?? (isHeld || state.pause?.reason === 'idle' ? 0 : 1);
-    const addedM = creditIncrement(state.odometer, reading, increment, share);
-    state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise * share > 0;
+    const fraction = outageFraction ?? (requiresManualResume || state.pause?.reason === 'idle' ? 0 : 1);
+    const addedM = creditIncrement(state.odometer, reading, increment, fraction);
+    state.hasUnsampledTotals ||= addedM > 0 || increment.kcalRise * fraction > 0;
     if (addedM > 0 && !state.pause) this.markBeltActive(state.t + 1);
     if (speedMps === 0 && this.pausesWithBelt && this.canBeltPause)
       state.pause ??= { reason: 'belt', startSec: state.t };
@@ -149,7 +149,7 @@ export class Recording {
   resumeTimer(nowMs: number): void {
     const { pause } = this.state;
     if (!pause) return;
-    // An automatic pause keeps the counters, since the treadmill may yet show that it was only a drop.
+    // An automatic pause keeps the counters, since a later record can reclassify it as a drop.
     if (pause.reason === 'manual' || this.areDevicesReleased()) this.sensors.treadmill.rebaseCounters(nowMs);
     this.endPause();
     this.canBeltPause = false;
@@ -163,7 +163,7 @@ export class Recording {
   }
 
   /**
-   * The samples to store at Finish, at least one. The last takes in the totals of the partial second after it,
+   * The samples to store at Finish, at least one. The last includes the totals of the partial second after it,
    * so that both the time and the distance are the ones that the runner last saw.
    */
   getFinalSamples(): Sample[] {
@@ -241,25 +241,25 @@ export class Recording {
     this.state.lastActiveSec = Math.max(this.state.lastActiveSec ?? 0, t);
   }
 
-  /** Gives back the time that the belt ran in a silence, and returns the share of the counters' rise that counts. */
-  private resolveSilence({ startMs, runSec, isSameRun }: Silence): number {
+  /** Credits `runSec` of an outage, and returns the fraction of the counters' rise that counts. */
+  private resolveOutage({ startMs, runSec, isSameRun }: Outage): number {
     const { pause, t } = this.state;
     const startSec = this.convertToSec(startMs);
     if (this.areDevicesReleased()) return 0;
     const earlierRanges = this.workout.idleRanges.filter(({ endSec }) => endSec <= startSec);
     const isLongPause = pause !== null && pause.reason !== 'manual' && t - pause.startSec >= IDLE_TIMEOUT_SEC;
-    const hasRunOn = isSameRun && t - (startSec + runSec) < IDLE_TIMEOUT_SEC;
-    if (hasRunOn) this.markBeltActive(Math.min(t, startSec + runSec));
+    const isRunContinued = isSameRun && t - (startSec + runSec) < IDLE_TIMEOUT_SEC;
+    if (isRunContinued) this.markBeltActive(Math.min(t, startSec + runSec));
     if (isLongPause || earlierRanges.length < this.workout.idleRanges.length) {
-      // After this long, a rise that the elapsed time does not vouch for may be someone else's run.
-      if (!hasRunOn) return 0;
+      // After `IDLE_TIMEOUT_SEC`, a rise that the elapsed time does not confirm may belong to another workout.
+      if (!isRunContinued) return 0;
       this.workout.idleRanges = earlierRanges;
       this.setIdlePause(pause?.reason === 'idle' ? null : pause);
     }
     // A moving belt's current second is sampled when it ends.
     if (pause?.reason === 'belt')
       this.sampleUnobservedRun(runSec - Number(this.sensors.treadmill.counters.wasBeltMoving));
-    // The belt is taken to have run from the start of the silence, so the part before a pause counts.
+    // The belt is assumed to have run from the start of the outage, so the part before a pause counts.
     return pause?.reason === 'manual' ? Math.min(1, Math.max(0, pause.startSec - startSec - 1) / (runSec || 1)) : 1;
   }
 

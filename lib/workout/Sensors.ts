@@ -30,7 +30,7 @@ export class Sensors {
     this.heartRates.setValues({ [kind]: hr }, nowMs);
   }
 
-  /** The monitor's heart rate wins; the treadmill's is the fallback. */
+  /** The monitor's heart rate takes precedence; the treadmill's is the fallback. */
   getReadings(nowMs: number): Readings {
     const { values } = this.treadmill;
     return {
@@ -43,7 +43,7 @@ export class Sensors {
     };
   }
 
-  isTreadmillSilent(nowMs: number): boolean {
+  isTreadmillDataStale(nowMs: number): boolean {
     const lastEventMs = Math.max(this.treadmillConnectionMs, this.treadmill.lastRecordMs);
     return this.connectedIds.treadmill !== null && nowMs - lastEventMs > VALUE_EXPIRY_MS;
   }

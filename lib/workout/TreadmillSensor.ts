@@ -18,7 +18,7 @@ const MAX_SPEED_MPS = 15;
 const COUNTER_LIMITS = { distanceM: DISTANCE_RISE_LIMIT, kcal: ENERGY_RISE_LIMIT };
 const COUNTER_FIELDS = ['distanceM', 'kcal'] as const;
 
-/** What outlives a drop or a crash, so that the counters give back what was missed. */
+/** Persists across a drop or a crash, so that the rise during it can be credited. */
 export interface TreadmillCounters extends ElapsedTime {
   distanceM: Counter | null;
   kcal: Counter | null;
@@ -26,8 +26,8 @@ export interface TreadmillCounters extends ElapsedTime {
   wasBeltMoving: boolean;
 }
 
-/** Over 5 seconds in which no record showed the counters: a drop, a crash, or a console that reads 0. */
-export interface Silence {
+/** Over 5 seconds in which no record had valid counters: a drop, a crash, or a console that reads 0. */
+export interface Outage {
   startMs: number;
   /** How long the belt ran in it: by the elapsed time, else by distance and speed. */
   runSec: number;
@@ -38,14 +38,14 @@ export interface Silence {
 export interface TreadmillIncrement {
   distanceRiseM: number;
   kcalRise: number;
-  /** The silence that this record ends, in which the rises happened. */
-  silence: Silence | null;
+  /** The outage that this record ends, in which the rises happened. */
+  outage: Outage | null;
   /** Speed × Δt since the previous speed, or 0 where it cannot be trusted. */
   integratedM: number;
   isDistanceAbsent: boolean;
 }
 
-/** Follows one treadmill's records, with or without a workout, and turns them into current values and increments. */
+/** Converts one treadmill's records, with or without a workout, into current values and increments. */
 export class TreadmillSensor {
   readonly values = new ExpiringValues<keyof TreadmillReading>();
   counters: TreadmillCounters = {
@@ -57,7 +57,7 @@ export class TreadmillSensor {
     wasBeltMoving: false,
   };
   lastRecordMs = -Infinity;
-  /** When the records began again after a drop or a lapse. */
+  /** The time of the first record after a drop or an expiry. */
   private streamStartMs = 0;
   private countersReadMs = Infinity;
   private elapsedChangeMs = -Infinity;
@@ -70,7 +70,7 @@ export class TreadmillSensor {
     this.lastRecordMs = -Infinity;
   }
 
-  /** Takes over counters that another process stored at `storedMs`, on a clock `offsetMs` behind this one's. */
+  /** Loads counters that another process stored at `storedMs`, on a clock `offsetMs` behind this one's. */
   restoreCounters(counters: TreadmillCounters, storedMs: number, offsetMs: number): void {
     const timedValues = COUNTER_FIELDS.flatMap((field) => [counters[field]?.baseline, counters[field]?.outlier]);
     for (const timedValue of [...timedValues, counters.elapsed]) if (timedValue) timedValue.timeMs += offsetMs;
@@ -107,13 +107,13 @@ export class TreadmillSensor {
     }
 
     const elapsed = values.getTimedValue('elapsedSec', nowMs);
-    // A timer that rests at 0 without having risen is not implemented, or has counted down.
-    const isElapsedFrozen =
+    // A timer that stays at 0 without having risen is not implemented, or has counted down.
+    const isElapsedStalled =
       elapsed !== null &&
       (elapsed.value > 0 || counters.isElapsedAscending) &&
       elapsed.timeMs - this.elapsedChangeMs >= STOPPED_TIMEOUT_MS;
     const isStopped =
-      isElapsedFrozen && counters.isElapsedAscending && nowMs - this.distanceRiseMs >= STOPPED_TIMEOUT_MS;
+      isElapsedStalled && counters.isElapsedAscending && nowMs - this.distanceRiseMs >= STOPPED_TIMEOUT_MS;
     let { speedMps } = reading;
     if (isStopped) speedMps = 0;
     else if (speedMps && speedMps > MAX_SPEED_MPS) speedMps = null;
@@ -122,11 +122,11 @@ export class TreadmillSensor {
 
     const isDistanceAbsent =
       values.getValue('distanceM', nowMs) === null && (counters.distanceM === null || !this.isStreamNew(nowMs));
-    // Some treadmills keep sending the last speed after a stop, so a counter at rest needs other evidence of movement.
+    // Some treadmills keep sending the last speed after a stop, so an unchanged counter needs other evidence of movement.
     const canIntegrate =
       counters.hasDistanceRisen && !isDistanceAbsent
         ? nowMs - this.elapsedChangeMs < STOPPED_TIMEOUT_MS
-        : !isElapsedFrozen;
+        : !isElapsedStalled;
     const integratedM =
       canIntegrate && previousSpeed && speedMps != null
         ? (((previousSpeed.value + speedMps) / 2) * (nowMs - previousSpeed.timeMs)) / 1000
@@ -142,45 +142,45 @@ export class TreadmillSensor {
   private updateCounters(
     reading: TreadmillReading,
     nowMs: number,
-  ): Pick<TreadmillIncrement, 'distanceRiseM' | 'kcalRise' | 'silence'> {
+  ): Pick<TreadmillIncrement, 'distanceRiseM' | 'kcalRise' | 'outage'> {
     const { counters, countersReadMs: startMs } = this;
     const { elapsedSec, distanceM, speedMps } = reading;
-    const isAfterSilence = nowMs - startMs > VALUE_EXPIRY_MS;
-    // The elapsed time tells a reset or another run from this one going on, so after a silence the counters wait for it.
-    const showsCounters =
+    const isAfterOutage = nowMs - startMs > VALUE_EXPIRY_MS;
+    // Only the elapsed time distinguishes a reset from a continuation, so after an outage the counters wait for it.
+    const hasValidCounters =
       !!elapsedSec || (!counters.elapsed?.value && !!distanceM) || (!!speedMps && !this.isStreamNew(nowMs));
-    const isDeferred = isAfterSilence && !showsCounters;
+    const isDeferred = isAfterOutage && !hasValidCounters;
     const change = elapsedSec == null ? null : updateElapsedTime(counters, { value: elapsedSec, timeMs: nowMs });
     if (change && change.type !== 'none') this.elapsedChangeMs = nowMs;
-    // A console that has only ever read 0 hides nothing that this workout could claim.
-    if (showsCounters || !(counters.elapsed?.value || counters.distanceM?.latestValue)) this.countersReadMs = nowMs;
+    // A console that has only ever read 0 has no unreported rise to credit.
+    if (hasValidCounters || !(counters.elapsed?.value || counters.distanceM?.latestValue)) this.countersReadMs = nowMs;
 
     const [distanceRiseM, kcalRise] = COUNTER_FIELDS.map((field) => {
       const value = this.values.getValue(field, nowMs);
       const counter = counters[field];
-      // A timer that wraps, or starts a cool-down, falls while the counters visibly go on.
+      // A timer that wraps, or starts a cool-down, falls while the counters keep rising.
       if (
         counter &&
         change?.type === 'reset' &&
-        (isAfterSilence || counter.hasReadZero || (value ?? 0) < counter.latestValue)
+        (isAfterOutage || counter.hasReadZero || (value ?? 0) < counter.latestValue)
       )
         resetCounter(counter);
       if (value === null) return 0;
-      if (!counter || (counter.latestValue === 0 && (change?.type === 'leap' || (value === 0 && speedMps === 0)))) {
+      if (!counter || (counter.latestValue === 0 && (change?.type === 'jump' || (value === 0 && speedMps === 0)))) {
         counters[field] = createCounter(value, nowMs);
         return 0;
       }
       return isDeferred && value > 0 ? 0 : updateCounter(counter, { value, timeMs: nowMs }, COUNTER_LIMITS[field]);
     });
-    if (!isAfterSilence || isDeferred) return { distanceRiseM, kcalRise, silence: null };
+    if (!isAfterOutage || isDeferred) return { distanceRiseM, kcalRise, outage: null };
 
-    const silenceSec = (nowMs - startMs) / 1000;
-    const runSec = Math.min(silenceSec, change?.runSec || (distanceRiseM && distanceRiseM / (speedMps ?? 0)));
-    const silence = {
+    const outageSec = (nowMs - startMs) / 1000;
+    const runSec = Math.min(outageSec, change?.runSec || (distanceRiseM && distanceRiseM / (speedMps ?? 0)));
+    const outage = {
       startMs,
       runSec: Math.round(runSec),
-      isSameRun: change !== null && isSameRun(counters, change, silenceSec),
+      isSameRun: change !== null && isSameRun(counters, change, outageSec),
     };
-    return { distanceRiseM, kcalRise, silence };
+    return { distanceRiseM, kcalRise, outage };
   }
 }

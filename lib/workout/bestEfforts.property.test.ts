@@ -25,7 +25,7 @@ function recordBelt(seed, { stepM, rounding, baselineM }, faults = []) {
   const recording = new Recording(workout, createRecordingState(), [], sensors, 0);
   const belt = { speedMps: random.drawInteger(0, 50) / 10, distanceM: baselineM, elapsedSec: 100 };
   const readCounter = () => Math.round(Math[rounding](belt.distanceM / stepM) * stepM);
-  const faultEndsSec = { drop: 0, pause: 0, stuck: 0, spike: 0 };
+  const faultEndsSec = { drop: 0, pause: 0, stalled: 0, spike: 0 };
   const ranges = [[baselineM]];
   let targetSpeedMps = random.drawInteger(20, 55) / 10;
   let counterM = readCounter();
@@ -42,7 +42,7 @@ function recordBelt(seed, { stepM, rounding, baselineM }, faults = []) {
     belt.speedMps += Math.max(-0.2, Math.min(0.2, targetSpeedMps - belt.speedMps));
     belt.distanceM += belt.speedMps;
     belt.elapsedSec += 1;
-    if (!isActive('stuck')) counterM = readCounter();
+    if (!isActive('stalled')) counterM = readCounter();
 
     if (isActive('pause')) {
       recording.pauseTimer();
@@ -78,7 +78,7 @@ function computeTrueBestSec(ranges, distanceM) {
 }
 
 test('reports no time below the true best, with any counter and any faults', () => {
-  const faultsArbitrary = fc.subarray(['drop', 'pause', 'stuck', 'spike']);
+  const faultsArbitrary = fc.subarray(['drop', 'pause', 'stalled', 'spike']);
   let effortCount = 0;
   fc.assert(
     fc.property(fc.noShrink(fc.nat()), COUNTER_ARBITRARY, faultsArbitrary, (seed, counter, faults) => {

@@ -19,7 +19,7 @@ export interface Counter {
   baseline: TimedValue;
   /** The latest plausible non-zero value, else 0. It is below the baseline during a dip. */
   latestValue: number;
-  /** A 0 has been read since `latestValue`. The next non-zero value tells a reset from a pause. */
+  /** A 0 has been read since `latestValue`. The next non-zero value distinguishes a reset from a pause. */
   hasReadZero: boolean;
   /** A value past the rise limit. It becomes the baseline if the counter rises plausibly from it. */
   outlier: TimedValue | null;

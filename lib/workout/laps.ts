@@ -22,7 +22,7 @@ interface LapBoundary extends TrackPosition {
 
 export const TRACK_START: TrackPosition = { timerSec: 0, distanceM: 0 };
 
-/** Intervals run from one tap on Lap to the next. */
+/** Intervals run from one lap mark to the next. */
 export function createIntervalRules({ lapMarksSec }: LapRules): LapRules {
   return { lapDistanceM: Infinity, lapMarksSec };
 }

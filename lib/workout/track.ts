@@ -33,8 +33,9 @@ function spreadDistanceStep(points: TrackPoint[], startIndex: number, endIndex: 
   const unknownSpeedMps = unknownCount > 0 ? Math.max(0, stepM - integratedM) / unknownCount : 0;
   const weightSum = integratedM + unknownSpeedMps * unknownCount;
   for (let index = startIndex; index < endIndex - 1; index += 1) {
-    const share = weightSum > 0 ? (points[index].speedMps ?? unknownSpeedMps) / weightSum : 1 / (endIndex - startIndex);
-    distanceM = Math.min(totalM, distanceM + stepM * share);
+    const fraction =
+      weightSum > 0 ? (points[index].speedMps ?? unknownSpeedMps) / weightSum : 1 / (endIndex - startIndex);
+    distanceM = Math.min(totalM, distanceM + stepM * fraction);
     points[index].distanceM = distanceM;
   }
 }

@@ -2,7 +2,7 @@ import { resolveKcal } from './totals';
 import { countLeadingPoints, getDistanceAt } from './track';
 import type { TimeRange, TrackPoint } from './types';
 
-/** Calories after `timerSec` seconds of timer time. Inside a drop, the counter's rise is shared out by distance. */
+/** Calories after `timerSec` seconds of timer time. Inside a drop, the counter's rise is interpolated by distance. */
 function interpolateKcalAt(points: readonly TrackPoint[], timerSec: number): number {
   let previousSec = timerSec;
   while (previousSec > 0 && points[previousSec - 1].kcal === null) previousSec -= 1;

@@ -8,7 +8,7 @@ export const ZONE_COUNT = 5;
 export const DEFAULT_MAX_HR = 190;
 export const DEFAULT_ZONE_BOUNDS = [50, 60, 70, 80, 90];
 export const MAX_HR_LIMITS = { min: 100, max: 230 };
-export const ZONE_BOUND_LIMITS = { min: 30, max: 100 };
+export const ZONE_BOUND_LIMITS_PCT = { min: 30, max: 100 };
 
 /** Returns 1 to 5, or 0 below the first bound. Integer comparison keeps the boundaries exact. */
 export function computeZoneIndex(hr: number, { maxHr, bounds }: ZoneConfig): number {

@@ -1,5 +1,4 @@
 import { getSamples } from '@/lib/db/samples';
-import { startWorkout } from '@/lib/runtime/startWorkout';
 
 import { WorkoutDriver } from '../WorkoutDriver';
 
@@ -10,8 +9,7 @@ async function recordWorkout(platform, droppedKinds, areTimersSuspended) {
   const driver = await WorkoutDriver.createDriver();
   const { phone } = driver;
   phone.services.bluetooth.platform = platform;
-  await driver.runSeconds(2);
-  startWorkout(phone.runtime);
+  await driver.startWorkout();
   const { id } = driver.getLiveWorkout();
   phone.services.system.state.setState({ isForeground: !areTimersSuspended });
   phone.areTimersSuspended = areTimersSuspended;

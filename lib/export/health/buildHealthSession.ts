@@ -3,7 +3,7 @@ import type { TimeRange, WorkoutData } from '@/lib/workout/types';
 
 const INTERVAL_DURATION_SEC = 60;
 /** Health Connect rejects a record with a higher value. */
-const MAX_HEART_RATE = 300;
+const MAX_HR_BPM = 300;
 
 /** At most a minute of timer time, with no pause inside. `distanceM` and `kcal` are its increases. */
 interface HealthInterval extends TimeRange {
@@ -32,7 +32,7 @@ export function buildHealthSession({ points }: WorkoutData): HealthSession {
     interval.endSec = t;
     interval.distanceM += distanceM - previousDistanceM;
     interval.kcal += (kcal ?? previousKcal) - previousKcal;
-    if (hr !== null && hr <= MAX_HEART_RATE) interval.heartRates.push({ offsetSec: t - 1, hr });
+    if (hr !== null && hr <= MAX_HR_BPM) interval.heartRates.push({ offsetSec: t - 1, hr });
     previousDistanceM = distanceM;
     previousKcal = kcal ?? previousKcal;
   }
