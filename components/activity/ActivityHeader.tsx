@@ -7,6 +7,7 @@ import { BackButton } from '@/components/shell/Header';
 import { SizedText } from '@/components/tiles/SizedText';
 import { TvButton } from '@/components/tv/TvButton';
 import { IconButton } from '@/components/ui/button';
+import { fitTitleFontSize } from '@/lib/layouts/activityLayout';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 import { RotateButton } from './RotateButton';
@@ -15,30 +16,29 @@ import type { LayoutSelection } from './useLayoutSelection';
 interface ActivityHeaderProps {
   selection: LayoutSelection;
   textScale: number;
+  maxTitleWidth: number;
   /** Content that shares the row in landscape, where height is short. */
   children: ReactNode;
 }
 
-export function ActivityHeader({ selection, textScale, children }: ActivityHeaderProps): ReactElement {
+export function ActivityHeader({ selection, textScale, maxTitleWidth, children }: ActivityHeaderProps): ReactElement {
   const { layout, layoutIndex, layoutCount, moveSelection } = selection;
   const fontSize = (children ? 14 : 18) * textScale;
+  const titleFontSize = fitTitleFontSize(layout.name, maxTitleWidth, fontSize);
   return (
     <View className={mergeClasses('flex-row items-center px-1', !children && 'min-h-[60px] border-b border-border')}>
       <BackButton label="Minimise workout" icon={ChevronDown} />
       <RotateButton isLandscape={Boolean(children)} />
       {children && <View className="flex-1 py-1 pr-2">{children}</View>}
-      <View className={mergeClasses('flex-row items-center justify-center', children ? 'max-w-[30%]' : 'flex-1')}>
-        <View className="shrink py-1" style={{ minWidth: fontSize * 4.5 }}>
-          <SizedText
-            role="heading"
-            aria-level={1}
-            numberOfLines={1}
-            fontSize={fontSize}
-            className="text-center font-semibold"
-          >
+      <View className={mergeClasses('flex-row items-center justify-center', !children && 'flex-1')}>
+        <View
+          className="shrink py-1"
+          style={{ minWidth: Math.min(fontSize * 4.5, maxTitleWidth), maxWidth: maxTitleWidth }}
+        >
+          <SizedText role="heading" aria-level={1} fontSize={titleFontSize} className="text-center font-semibold">
             {layout.name}
           </SizedText>
-          <SizedText fontSize={12 * textScale} className="text-center">
+          <SizedText fontSize={Math.min(12 * textScale, titleFontSize)} className="text-center">
             {`${layoutIndex + 1} of ${layoutCount}`}
           </SizedText>
         </View>

@@ -16,7 +16,11 @@ function describeNextStep({ type }: WorkoutNotice): string {
 export function ConnectionDialog({ notice, onClose }: { notice: WorkoutNotice; onClose: () => void }): ReactElement {
   const { devices } = useRuntime();
   return (
-    <Dialog title={notice.title} description={describeNextStep(notice)} onClose={onClose}>
+    <Dialog
+      title={notice.type === 'drop' ? 'Connection lost' : notice.title}
+      description={describeNextStep(notice)}
+      onClose={onClose}
+    >
       <Button
         variant="outline"
         label={notice.type === 'bluetooth' ? 'Open Devices' : 'Choose another device'}

@@ -21,10 +21,10 @@ export function RunningWorkoutBar(): ReactElement | null {
     <Pressable
       role="button"
       aria-label={`Open workout. ${line.spoken}`}
-      className="min-h-12 flex-row items-center gap-3 bg-primary px-4 py-1 active:opacity-80"
+      className="min-h-12 flex-row items-center gap-3 border-t border-background bg-primary px-4 py-1 active:opacity-80"
       onPress={() => router.navigate('/activity')}
     >
-      <Text isTabular className="flex-1 font-bold text-primary-foreground">
+      <Text isTabular className="flex-1 font-bold leading-5 text-primary-foreground">
         {line.text}
       </Text>
       <Icon as={ChevronUp} color="primaryForeground" />

@@ -4,7 +4,7 @@ import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -41,7 +41,7 @@ function NoticeRow({ notice, textScale, className }: StatusStripProps & { notice
           <SizedText fontSize={16 * textScale} className="shrink font-bold text-warning-foreground">
             {notice.title}
           </SizedText>
-          <SizedText numberOfLines={2} fontSize={13 * textScale} className="shrink text-warning-foreground">
+          <SizedText fontSize={13 * textScale} className="shrink text-warning-foreground">
             {notice.detail}
           </SizedText>
         </View>
@@ -63,15 +63,22 @@ function NoticeRow({ notice, textScale, className }: StatusStripProps & { notice
   );
 }
 
-export function StatusStrip(props: StatusStripProps): ReactElement {
+export function StatusStrip(props: StatusStripProps): ReactElement | null {
   const connections = useStore(useRuntime().devices.connections);
   const source = useLiveState(useShallow(({ workout }) => workout && selectNoticeSource(workout)));
   const notices = source ? listWorkoutNotices(source, connections) : [];
+  if (notices.length === 0) return null;
   return (
-    <View className="gap-px">
+    <ScrollView
+      tabIndex={0}
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      className="grow-0"
+      contentContainerClassName="gap-px"
+    >
       {notices.map((notice) => (
         <NoticeRow key={notice.type} notice={notice} {...props} />
       ))}
-    </View>
+    </ScrollView>
   );
 }

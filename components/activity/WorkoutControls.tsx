@@ -28,7 +28,7 @@ const FAILURE_TEXT = {
 function FinishHint({ onFinish }: { onFinish: () => void }): ReactElement {
   return (
     <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1 rounded-lg bg-foreground p-2">
-      <Text role="alert" variant="strong" className="px-2 text-background">
+      <Text variant="strong" className="px-2 text-background">
         Hold to finish
       </Text>
       <Button variant="secondary" label="Finish now" onPress={onFinish} />
@@ -89,6 +89,7 @@ export function WorkoutControls({ isVertical, width, textScale }: WorkoutControl
       </View>
       {prompt === 'hint' && (
         <View
+          role="alert"
           className="absolute left-4 items-end"
           pointerEvents="box-none"
           style={isVertical ? { right: width + 8, bottom: 8 } : { right: 16, bottom: 84 }}

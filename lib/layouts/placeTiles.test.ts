@@ -91,3 +91,8 @@ test('keeps one font size for the usual values, and reduces it for a value that 
     expect(fitValueFontSize(value, width, valueFontSize)).toBe(valueFontSize);
   expect(fitValueFontSize('10:00:00', width, valueFontSize)).toBeLessThan(valueFontSize);
 });
+
+test('puts a second tile beside a large one when a scrolling viewport shows only one row', () => {
+  const [first, second] = placeTiles(STANDARD_LAYOUTS[0].tiles, { width: 608, height: 220 }, 2).tiles;
+  expect([first.top, second.top]).toEqual([0, 0]);
+});

@@ -138,13 +138,14 @@ function arrangeViewport(tiles: Tile[], weights: SizeWeights, viewport: Frame, l
   return selectBestArrangement(arrangements);
 }
 
-/** Uses as many columns as the text allows. A large tile has a row to itself. */
+/** Uses as many columns as the text allows. A large tile has a row to itself, if the viewport shows two such rows. */
 function placeScrollingRows(tiles: Tile[], viewport: Frame, limits: TextLimits): TilePlacement {
   const columnCount = Math.floor((viewport.width + TILE_GAP) / (limits.minTileWidth + TILE_GAP));
+  const isShort = viewport.height < 2 * ROW_HEIGHTS_EM.l * limits.captionFontSize;
   const rows: Tile[][] = [];
   for (const tile of tiles) {
     const row = rows.at(-1);
-    if (row && row.length < columnCount && ![...row, tile].some(isLarge)) row.push(tile);
+    if (row && row.length < columnCount && (isShort || ![...row, tile].some(isLarge))) row.push(tile);
     else rows.push([tile]);
   }
   const rowHeights = rows.map(
