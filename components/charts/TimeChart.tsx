@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/button';
 import { Heading, Text } from '@/components/ui/text';
@@ -21,27 +21,13 @@ import {
   createValueScale,
   LINE_HEIGHT_DP,
 } from './chartGeometry';
+import { createScrubGesture } from './createScrubGesture';
 import { SeriesPlot, type SeriesPlotProps } from './SeriesPlot';
 
-const ACTIVATION_DISTANCE_DP = 6;
 // At a font scale of 1. The cursor's text has its space reserved, so that no plot moves under the finger.
 const VALUE_WIDTH_DP = 80;
 const POSITION_WIDTH_DP = 160;
 const READING_LINE_HEIGHT_DP = 20;
-
-/** A tap or a horizontal drag moves the cursor. A vertical drag fails both, which leaves it to the scroll view. */
-function createCursorGesture({ findTimeAt }: ChartGeometry, onMove: (cursorSec: number) => void): ComposedGesture {
-  const moveCursor = ({ x }: { x: number }): void => onMove(findTimeAt(x));
-  return Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-ACTIVATION_DISTANCE_DP, ACTIVATION_DISTANCE_DP])
-      .failOffsetY([-ACTIVATION_DISTANCE_DP * 2, ACTIVATION_DISTANCE_DP * 2])
-      .onStart(moveCursor)
-      .onUpdate(moveCursor),
-    Gesture.Tap().runOnJS(true).maxDistance(ACTIVATION_DISTANCE_DP).onStart(moveCursor),
-  );
-}
 
 interface CursorControlsProps {
   cursor: CursorReading | null;
@@ -155,7 +141,7 @@ export function TimeChart({ chart }: { chart: WorkoutChart }): ReactElement {
   const [cursorSec, setCursorSec] = useState<number | null>(null);
   const widthDp = size?.width ?? 0;
   const geometry = useMemo(() => computeChartGeometry(chart, widthDp, fontScale), [chart, widthDp, fontScale]);
-  const gesture = useMemo(() => createCursorGesture(geometry, setCursorSec), [geometry]);
+  const gesture = useMemo(() => createScrubGesture((xDp) => setCursorSec(geometry.findTimeAt(xDp))), [geometry]);
   const cursor = cursorSec === null ? null : readCursor(chart, cursorSec, units);
 
   function handleStep(direction: 1 | -1): void {

@@ -65,7 +65,8 @@ export function MonthGrid({ days, selectedDayMs, onSelect }: MonthGridProps): Re
   }
 
   return (
-    <View className="-mx-1">
+    // Extends into the screen margin, so that a day is 44 dp wide on a 320 dp screen.
+    <View className="-mx-3">
       <View aria-hidden className="flex-row pb-1">
         {/* The second row of a month has no padding. */}
         {weeks[1].map((day, columnIndex) => (

@@ -30,7 +30,7 @@ export function PeriodNavigator({
         <Heading>{title}</Heading>
         <Text variant="muted">{caption}</Text>
       </View>
-      <View className="-mr-2 flex-row">
+      <View className="flex-row">
         <IconButton
           icon={ChevronLeft}
           label={`Previous ${periodName}`}

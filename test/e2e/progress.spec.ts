@@ -78,14 +78,15 @@ test('Trends shows each weekly total and pages back to the first workout', async
     ['Zones', '1 minute \\d+ seconds'],
   ]) {
     await page.getByRole('radio', { name: metric, exact: true }).click();
-    await page.getByRole('radio', { name: new RegExp(`^Week of 28 Dec 2026, ${value}$`) }).click();
+    await page.getByRole('img', { name: new RegExp(`^Week of 28 Dec 2026, ${value}$`) }).click();
   }
   await expectVisible(page, 'heading', 'Week of 28 Dec');
   await expectVisible(page, 'group', 'Time 2 minutes');
   await expectVisible(page, 'group', /^Zone 1, 1 minute/);
 
   await app.pressButton('Previous 12 weeks');
-  await page.getByRole('radio', { name: 'Week of 24 Aug 2026, none recorded' }).click();
+  const emptyWeek = page.getByRole('img', { name: 'Week of 24 Aug 2026, none recorded' });
+  await page.getByRole('img', { name: 'Week of 5 Oct' }).dragTo(emptyWeek, { steps: 10 });
   await app.pressButton('Previous week');
   await expectVisible(page, 'group', 'Time 1 minute');
   await expect(page.getByRole('button', { name: /^Previous/, disabled: true })).toHaveCount(2);
