@@ -111,6 +111,7 @@ export function CorrectionForm({ workout, samples }: { workout: Workout; samples
               <TextField
                 {...getFieldProps(name)}
                 label={label}
+                placeholder="0:00"
                 value={input[`${name}Text`]}
                 // No number pad has a colon. Android shows its text keyboard for this type.
                 keyboardType="numbers-and-punctuation"

@@ -7,10 +7,15 @@ import { CalendarView } from '@/components/progress/CalendarView';
 import { TrendsView } from '@/components/progress/TrendsView';
 import { CONTENT_WIDTH_CLASSES, Screen, ScrollContent } from '@/components/shell/Screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
 import { useRecordedDayRange, useTodayMs } from '@/lib/hooks/useProgress';
+import { useSystemState } from '@/lib/hooks/useRuntime';
 
 import { EmptyHistory, QueryStatus } from './HistoryStates';
 import { WorkoutsView } from './WorkoutsView';
+
+/** The screen width that fits the title and the view selector in one row, at a font scale of 1. */
+const MIN_SHARED_HEADER_WIDTH_DP = 420;
 
 const VIEW_OPTIONS = [
   { value: 'workouts', label: 'Workouts' },
@@ -53,18 +58,25 @@ function ProgressView({ viewName }: { viewName: keyof typeof PROGRESS_VIEWS }): 
 
 export function HistoryScreen(): ReactElement {
   const [viewName, setViewName] = useState<(typeof VIEW_OPTIONS)[number]['value']>('workouts');
+  const [size, handleLayout] = useMeasuredSize();
+  const fontScale = useSystemState((state) => state.fontScale);
+  const isSelectorInHeader =
+    size !== null && size.width > size.height && size.width >= MIN_SHARED_HEADER_WIDTH_DP * fontScale;
+  const selector = (
+    <SegmentedControl label="History view" options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
+  );
   return (
-    <Screen isTab title="History" isScrollable={false}>
-      <View className={`${CONTENT_WIDTH_CLASSES} px-4 pb-1 pt-3`}>
-        <SegmentedControl label="History view" options={VIEW_OPTIONS} value={viewName} onChange={setViewName} />
-      </View>
-      {viewName === 'workouts' ? (
-        <WorkoutsView />
-      ) : (
-        <ScrollContent key={viewName}>
-          <ProgressView viewName={viewName} />
-        </ScrollContent>
-      )}
-    </Screen>
+    <View className="flex-1" onLayout={handleLayout}>
+      <Screen isTab title="History" isScrollable={false} accessory={isSelectorInHeader && selector}>
+        {!isSelectorInHeader && <View className={`${CONTENT_WIDTH_CLASSES} px-4 pb-1 pt-3`}>{selector}</View>}
+        {viewName === 'workouts' ? (
+          <WorkoutsView />
+        ) : (
+          <ScrollContent key={viewName}>
+            <ProgressView viewName={viewName} />
+          </ScrollContent>
+        )}
+      </Screen>
+    </View>
   );
 }

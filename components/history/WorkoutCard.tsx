@@ -42,9 +42,7 @@ export function WorkoutCard({
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {workout.title}
-          </Text>
+          <Text variant="heading">{workout.title}</Text>
           <Text variant="muted">{startTime}</Text>
         </View>
         <Icon as={ChevronRight} color="mutedForeground" />

@@ -46,9 +46,7 @@ function DeviceChip({ kind }: { kind: DeviceKind }): ReactElement {
     >
       <Icon as={icon} />
       <View className="flex-1">
-        <Text numberOfLines={2} className="text-sm font-semibold">
-          {connection?.name ?? label}
-        </Text>
+        <Text className="text-sm font-semibold">{connection?.name ?? label}</Text>
         <View className="flex-row items-center gap-1.5">
           <StatusDot connection={connection} />
           <Text variant="caption" isTabular className="shrink">

@@ -1,9 +1,10 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { WorkoutCard } from '@/components/history/WorkoutCard';
 import { ThisWeekCard } from '@/components/progress/ThisWeekCard';
-import { ErrorMessage, LoadingMessage } from '@/components/ui/state-message';
+import { ErrorMessage, LoadingMessage, StateMessage } from '@/components/ui/state-message';
 import { Heading } from '@/components/ui/text';
 import { useLiveState } from '@/lib/hooks/useRuntime';
 import { useLastWorkout } from '@/lib/hooks/useWorkouts';
@@ -11,7 +12,7 @@ import { hasUnfinishedWorkout } from '@/stores/liveStore';
 
 import { FirstWorkoutGuide } from './FirstWorkoutGuide';
 
-export function RecentWorkouts(): ReactElement | null {
+export function RecentWorkouts(): ReactElement {
   const { data: workout, isPending, isError, refetch } = useLastWorkout();
   const isWorkoutUnfinished = useLiveState(hasUnfinishedWorkout);
   if (isPending) return <LoadingMessage label="Loading your last workout…" />;
@@ -23,7 +24,15 @@ export function RecentWorkouts(): ReactElement | null {
         onRetry={refetch}
       />
     );
-  if (!workout) return isWorkoutUnfinished ? null : <FirstWorkoutGuide />;
+  if (!workout && isWorkoutUnfinished)
+    return (
+      <StateMessage
+        icon={ChartColumn}
+        title="Your week starts here"
+        description="Finish this workout to see your weekly totals."
+      />
+    );
+  if (!workout) return <FirstWorkoutGuide />;
   return (
     <>
       <ThisWeekCard />

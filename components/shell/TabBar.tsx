@@ -8,6 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RunningWorkoutBar } from '@/components/activity/RunningWorkoutBar';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useMeasuredSize } from '@/lib/hooks/useMeasuredSize';
+
+/** From this width each label sits beside its icon, which saves height in landscape. */
+const MIN_INLINE_WIDTH_DP = 540;
 
 const TABS = [
   { routeName: 'index', label: 'Home', icon: House },
@@ -25,6 +29,8 @@ interface TabBarProps {
 
 export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement {
   const { right, bottom, left } = useSafeAreaInsets();
+  const [size, handleLayout] = useMeasuredSize();
+  const tabClasses = size && size.width >= MIN_INLINE_WIDTH_DP ? 'min-h-12 flex-row gap-2' : 'min-h-[60px] gap-0.5';
   return (
     <View
       role="navigation"
@@ -32,7 +38,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
       style={{ paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
     >
       <RunningWorkoutBar />
-      <View role="tablist" className="flex-row border-t border-border">
+      <View role="tablist" className="flex-row border-t border-border" onLayout={handleLayout}>
         {TABS.map(({ routeName, label, icon }) => {
           const isActive = routeName === activeRouteName;
           return (
@@ -41,7 +47,7 @@ export function TabBar({ activeRouteName, onSelect }: TabBarProps): ReactElement
               role={TAB_ROLE}
               aria-selected={isActive}
               onPress={() => onSelect(routeName)}
-              className="min-h-[60px] flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"
+              className={`flex-1 items-center justify-center py-1 active:opacity-60 ${tabClasses}`}
             >
               <Icon as={icon} size={24} color={isActive ? 'accentText' : 'mutedForeground'} />
               <Text

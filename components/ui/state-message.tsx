@@ -19,13 +19,13 @@ interface StateMessageProps {
 /** An empty, locked or blocked state. */
 export function StateMessage({ icon, title, description, children }: StateMessageProps): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-3 px-2 py-8">
+    <View className="grow items-center justify-center gap-3 px-2 py-2">
       <View className="h-16 w-16 items-center justify-center rounded-full bg-muted">
         <Icon as={icon} color="accentText" size={28} />
       </View>
       <Heading className="text-center text-xl">{title}</Heading>
-      <Text className="max-w-[360px] text-center text-muted-foreground">{description}</Text>
-      <View className="max-w-full gap-3 pt-1">{children}</View>
+      <Text className="max-w-[440px] text-center text-muted-foreground">{description}</Text>
+      <View className="min-w-40 max-w-full gap-3 pt-1">{children}</View>
     </View>
   );
 }

@@ -39,11 +39,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       {toast && (
         <View
           role="alert"
-          className="absolute flex-row items-center rounded-lg bg-foreground py-1 pl-4"
+          pointerEvents="box-none"
+          className="absolute items-center"
           style={{ top: insets.top + 68, left: insets.left + 16, right: insets.right + 16 }}
         >
-          <Text className="flex-1 py-2 text-sm text-background">{toast.message}</Text>
-          <IconButton label="Dismiss message" icon={X} color="background" onPress={() => setToast(null)} />
+          <View className="w-full max-w-[440px] flex-row items-center rounded-lg bg-foreground py-1 pl-4">
+            <Text className="flex-1 py-2 text-sm text-background">{toast.message}</Text>
+            <IconButton label="Dismiss message" icon={X} color="background" onPress={() => setToast(null)} />
+          </View>
         </View>
       )}
     </ToastContext>
