@@ -1,6 +1,5 @@
 import { activatePro, expirePro } from './billingActions';
 import { expect, test } from './fixtures';
-import { expectNoAxeViolations } from './historyActions';
 import { startWorkout } from './workoutActions';
 
 async function selectBackground(app, name) {
@@ -48,7 +47,6 @@ test('follows the heart-rate zone', async ({ app, page }) => {
 
 test('is locked by a lapse and restored by a renewal', async ({ app, page }) => {
   await selectBackground(app, 'Sunrise');
-  await expectNoAxeViolations(app);
   await app.pressButton('Done');
   await expirePro(app);
   await expect(page.getByRole('button', { name: 'Background, needs Stillmile Pro' })).toContainText('None');

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, INITIAL_EPOCH_MS, test } from './fixtures';
-import { countRows } from './historyActions';
+import { countRows, lockDatabase, unlockDatabase } from './historyActions';
 
 async function downloadFile(app, buttonName) {
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressButton(buttonName)]);
@@ -83,13 +83,11 @@ test('shows progress, stops at Cancel and adds the rest when run again', async (
   const buffer = await readFile('test/releases/version1.stillmile');
   await app.openTab('Settings');
   // An open transaction holds the restore at its first workout.
-  await page.evaluate(() => {
-    void simulator.runtime.database.runTransaction(() => new Promise((resolve) => (window.endTransaction = resolve)));
-  });
+  await lockDatabase(app);
   await chooseFile(app, 'Restore', buffer);
   await expect(page.getByRole('progressbar', { name: 'Restoring your workouts' })).toBeVisible();
   await app.pressButton('Cancel');
-  await page.evaluate(() => window.endTransaction());
+  await unlockDatabase(app);
   await expect(page.getByText('Restore the same file again for the remaining 1 workout.')).toBeVisible();
   await app.pressButton('Done');
   await chooseFile(app, 'Restore', buffer);

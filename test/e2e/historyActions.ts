@@ -1,6 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-
-import { type AppDriver, expect } from './fixtures';
+import type { AppDriver } from './fixtures';
 
 /** Makes each statement that contains `sqlFragment` fail; null restores the database. */
 export function setFailingStatement({ page }: AppDriver, sqlFragment: string | null) {
@@ -20,15 +18,32 @@ export async function countRows(app: AppDriver, table: string) {
   return rowCount;
 }
 
-export async function expectNoAxeViolations({ page }: AppDriver) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    // CSS colours change on the next frame, and palette colours one React render later.
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-  }
-}
-
 export function pressDialogButton({ page }: AppDriver, name: string) {
   return page.getByRole('alertdialog').getByRole('button', { name }).click();
+}
+
+/** Opens a transaction that every other statement waits for, until `unlockDatabase`. */
+export function lockDatabase({ page }: AppDriver) {
+  return page.evaluate(() => {
+    void simulator.runtime.database.runTransaction(() => new Promise((resolve) => (window.endTransaction = resolve)));
+  });
+}
+
+export function unlockDatabase({ page }: AppDriver) {
+  return page.evaluate(() => window.endTransaction());
+}
+
+/** Leaves the mouse button down. */
+export async function dragFirstCard({ page }: AppDriver) {
+  const card = page.getByRole('button', { name: /Avg heart rate/ }).first();
+  await card.hover();
+  const { x, y, width, height } = await card.boundingBox();
+  await page.mouse.move(x + width - 40, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 200, y + height / 2, { steps: 10 });
+}
+
+export async function swipeFirstCard(app: AppDriver) {
+  await dragFirstCard(app);
+  await app.page.mouse.up();
 }

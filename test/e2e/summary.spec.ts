@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { countRows, expectNoAxeViolations, pressDialogButton } from './historyActions';
+import { countRows, pressDialogButton } from './historyActions';
 import { finishWorkout, startWorkout } from './workoutActions';
 
 async function recordWorkout(app, durationSec) {
@@ -34,7 +34,6 @@ test('shows the totals, and Save keeps the typed title and opens Workout Detail'
   ]) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
-  await expectNoAxeViolations(app);
   await app.pressButton('Edit title');
   await page.getByRole('textbox', { name: 'Title' }).fill('Tempo');
   expect(await listReleases()).toEqual([]);

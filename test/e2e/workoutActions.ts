@@ -14,3 +14,10 @@ export async function finishWorkout(app: AppDriver) {
   await app.pressButton('Finish workout');
   await expect(app.page).toHaveURL(/\/summary\//);
 }
+
+export async function swipeGrid({ page }: AppDriver, startX: number, endX: number) {
+  await page.mouse.move(startX, 400);
+  await page.mouse.down();
+  await page.mouse.move(endX, 400, { steps: 10 });
+  await page.mouse.up();
+}

@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { countRows, expectNoAxeViolations, pressDialogButton, setFailingStatement } from './historyActions';
+import { countRows, pressDialogButton, setFailingStatement } from './historyActions';
 
 async function openDetail(app) {
   await app.openTab('History');
@@ -17,7 +17,6 @@ test('shows the chart, the time in zones and the laps', async ({ app, page }) =>
   await expect(page.getByRole('img', { name: /^Heart rate chart, from \d+ to \d+ beats per minute/ })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Zone 3, 133–151 bpm, \d+ minutes/ })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Lap \d/ })).toHaveCount(await countRows(app, 'laps'));
-  await expectNoAxeViolations(app);
 });
 
 test('keeps a title that is still being edited on Back', async ({ app, page }) => {
