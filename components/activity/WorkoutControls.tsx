@@ -12,6 +12,7 @@ import { useLiveState, useRuntime } from '@/lib/hooks/useRuntime';
 
 import { ControlButton } from './ControlButton';
 import { FinishButton } from './FinishButton';
+import { useSingleTap } from './useSingleTap';
 
 const HINT_TIMEOUT_MS = 10_000;
 const CONFIRMATION_TEXT = {
@@ -48,6 +49,8 @@ export function WorkoutControls({ isVertical, width, textScale }: WorkoutControl
   const isPaused = useLiveState(({ workout }) => workout?.state === 'paused');
   const [prompt, setPrompt] = useState<'hint' | 'confirmation' | null>(null);
   const finish = useMutation({ mutationFn: () => recorder.finishWorkout() });
+  const markLap = useSingleTap(() => recorder.markLap());
+  const togglePause = useSingleTap(() => (isPaused ? recorder.resumeWorkout() : recorder.pauseWorkout()));
 
   useEffect(() => {
     if (prompt !== 'hint') return;
@@ -70,14 +73,14 @@ export function WorkoutControls({ isVertical, width, textScale }: WorkoutControl
           icon={Flag}
           label="Lap"
           disabled={isPaused}
-          onPress={() => recorder.markLap()}
+          onPress={markLap}
         />
         <ControlButton
           {...buttonSize}
           variant="primary"
           icon={isPaused ? Play : Pause}
           label={isPaused ? 'Resume' : 'Pause'}
-          onPress={() => (isPaused ? recorder.resumeWorkout() : recorder.pauseWorkout())}
+          onPress={togglePause}
         />
         <FinishButton
           {...buttonSize}

@@ -37,3 +37,18 @@ test('offers splits only when they differ from the laps', async ({ app, page }) 
   await expect(page.getByRole('group', { name: 'Split 2, 1.00 miles' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Intervals' })).toHaveCount(0);
 });
+
+test('a double tap on Lap, Pause or Resume counts once', async ({ app, page }) => {
+  await startWorkout(app);
+  await app.fastForward(10);
+  // The taps fall in different seconds.
+  for (const delayMs of [900, 200]) {
+    await page.evaluate((durationMs) => simulator.clock.advanceTime(durationMs), delayMs);
+    await app.pressButton('Lap');
+  }
+  for (const name of ['Pause', 'Resume']) {
+    await page.getByRole('button', { name, exact: true }).dblclick();
+    await app.fastForward(1);
+  }
+  await expect(page.getByText(/^Interval 2 .* 0:02$/)).toBeVisible();
+});
