@@ -20,7 +20,7 @@ export function BackupSection(): ReactElement {
     >
       <ListRow label="Last backup" value={lastBackup ? formatStartTime(lastBackup, 'withYear') : 'Never'} />
       <ListRow label="Back up" trailingIcon={Share} onPress={backupTask.startTask} />
-      <ListRow label="Restore" trailingIcon={FolderOpen} onPress={restoreTask.startTask} />
+      <ListRow label="Restore from a backup file" trailingIcon={FolderOpen} onPress={restoreTask.startTask} />
       <BackupDialogs task={backupTask} />
       <RestoreDialogs task={restoreTask} />
     </ListSection>

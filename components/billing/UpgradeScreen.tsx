@@ -23,7 +23,7 @@ import { useSubscriptionActions } from './useSubscriptionActions';
 
 const BENEFITS = [
   'Unlimited workouts',
-  'Five custom screens and a custom TV view',
+  'Five custom screens and a custom TV dashboard',
   'Your own zones and lap distance',
   'Animated backgrounds',
   'Your whole history as FIT files',

@@ -40,7 +40,8 @@ function SendButton({ verb, name, state, isBusy, onPress }: SendButtonProps): Re
     <Button
       variant={state === 'sent' ? 'link' : 'secondary'}
       className={state === 'sent' ? '' : 'min-w-[108px]'}
-      label={label}
+      // Summary has a Save button of its own.
+      label={label === 'Save' ? accessibleName : label}
       aria-label={accessibleName}
       isBusy={isBusy || state === 'sending'}
       onPress={onPress}

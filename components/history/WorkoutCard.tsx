@@ -8,7 +8,9 @@ import { Icon } from '@/components/ui/icon';
 import { StatGrid } from '@/components/ui/stat';
 import { Text } from '@/components/ui/text';
 import { formatStartTime } from '@/lib/format/dates';
+import { useTodayMs } from '@/lib/hooks/useProgress';
 import { useUnits } from '@/lib/hooks/useRuntime';
+import { getWallClockDate } from '@/lib/workout/localTime';
 import type { Workout } from '@/lib/workout/types';
 
 import { formatWorkoutStats } from './formatWorkoutStats';
@@ -29,7 +31,8 @@ export function WorkoutCard({
 }: WorkoutCardProps): ReactElement {
   const { distance, time, heartRate } = formatWorkoutStats(workout, useUnits());
   const stats = [distance, time, heartRate];
-  const startTime = formatStartTime(workout, 'withoutYear');
+  const isThisYear = getWallClockDate(workout).getUTCFullYear() === new Date(useTodayMs()).getUTCFullYear();
+  const startTime = formatStartTime(workout, isThisYear ? 'withoutYear' : 'withYear');
   const spokenStats = stats.map(({ label, quantity }) => `${label} ${quantity.spoken}`);
   return (
     <Pressable

@@ -43,7 +43,7 @@ function LayoutLoader({ routeId, title }: { routeId: string; title: string }): R
 
 export function LayoutEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const title = id === 'tv' ? 'TV screen' : `${id === 'new' ? 'New' : 'Edit'} screen`;
+  const title = id === 'tv' ? 'Custom TV dashboard' : `${id === 'new' ? 'New' : 'Edit'} screen`;
   return (
     <ProGate isForm feature={id === 'tv' ? 'customTvLayout' : 'customLayouts'} title={title}>
       <LayoutLoader key={id} routeId={id} title={title} />

@@ -16,7 +16,7 @@ import {
 import type { Units } from '@/lib/format/units';
 import { useSystemState, useUnits } from '@/lib/hooks/useRuntime';
 import { useWorkoutData } from '@/lib/hooks/useWorkouts';
-import { computeLapTables, type LapKind, type LapTable } from '@/lib/workout/lapTables';
+import { computeLapTables, type LapKind, type LapTable, selectInitialLapKind } from '@/lib/workout/lapTables';
 import { hasDistance } from '@/lib/workout/totals';
 import type { Lap, Workout } from '@/lib/workout/types';
 
@@ -122,12 +122,12 @@ function LapRows({ workout, table: { kind, laps } }: { workout: Workout; table: 
 export function LapsCard({ workout, laps }: { workout: Workout; laps: Lap[] }): ReactElement | null {
   const units = useUnits();
   const { data, isError } = useWorkoutData(workout.id);
-  const [selectedKind, setSelectedKind] = useState<LapKind>('lap');
+  const [selectedKind, setSelectedKind] = useState<LapKind | null>(null);
   const tables = useMemo<LapTable[]>(
     () => (data && !isError ? computeLapTables(data, units) : [{ kind: 'lap', laps }]),
     [data, isError, units, laps],
   );
-  const table = tables.find(({ kind }) => kind === selectedKind) ?? tables[0];
+  const table = tables.find(({ kind }) => kind === (selectedKind ?? selectInitialLapKind(workout, units))) ?? tables[0];
   if (table.laps.length === 0) return null;
   return (
     <SectionCard

@@ -52,11 +52,11 @@ function LayoutSection(): ReactElement {
   function saveSelection(isCustom: boolean): void {
     layouts
       .saveState({ isCustomTvLayoutEnabled: isCustom })
-      .catch(() => showToast('Couldn’t change the TV layout. Free some storage and try again.'));
+      .catch(() => showToast('Couldn’t change the TV dashboard. Free some storage and try again.'));
   }
 
   const lockedNote = customTvLayout
-    ? 'Your custom dashboard is kept, and comes back with Stillmile Pro.'
+    ? 'Your custom TV dashboard is kept, and comes back with Stillmile Pro.'
     : 'With Stillmile Pro, you choose the tiles and their sizes.';
   return (
     <ListSection footer={isUnlocked ? undefined : lockedNote}>
@@ -64,7 +64,7 @@ function LayoutSection(): ReactElement {
         <ListRow label="Layout">
           <SegmentedControl
             isInline
-            label="TV layout"
+            label="TV dashboard layout"
             options={LAYOUT_OPTIONS}
             value={isCustomTvLayoutEnabled}
             onChange={saveSelection}
@@ -75,7 +75,7 @@ function LayoutSection(): ReactElement {
       )}
       <ProRow
         feature="customTvLayout"
-        label={customTvLayout ? 'Edit custom dashboard' : 'Create custom dashboard'}
+        label={customTvLayout ? 'Edit custom TV dashboard' : 'Create custom TV dashboard'}
         onPress={() => router.navigate('/layouts/tv')}
       />
     </ListSection>

@@ -1,7 +1,7 @@
 import { generateWorkout } from '@/dev/generateWorkout';
 
 import { deriveWorkoutData } from './deriveWorkoutData';
-import { computeLapTables } from './lapTables';
+import { computeLapTables, selectInitialLapKind } from './lapTables';
 
 /** A run at 4 m/s, of 1000 s by default. */
 function createWorkoutData(options) {
@@ -31,4 +31,13 @@ test.each([
   [{ durationSec: 0 }, 'km', ['lap']],
 ] as const)('omits duplicate and single-row tables for %j in %s', (options, units, expectedKinds) => {
   expect(computeLapTables(createWorkoutData(options), units).map(({ kind }) => kind)).toEqual(expectedKinds);
+});
+
+test.each([
+  ['mi', 1000, [], 'split'],
+  ['mi', 1000, [100], 'lap'],
+  ['mi', 400, [], 'lap'],
+  ['km', 1000, [], 'lap'],
+])('in %s, with laps of %i m and marks %j, opens the %s table', (units, lapDistanceM, lapMarksSec, expectedKind) => {
+  expect(selectInitialLapKind({ lapDistanceM, lapMarksSec }, units)).toBe(expectedKind);
 });

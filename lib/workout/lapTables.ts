@@ -1,6 +1,6 @@
 import { METERS_PER_UNIT, type Units } from '@/lib/format/units';
 
-import { computeLaps, createIntervalRules } from './laps';
+import { computeLaps, createIntervalRules, DEFAULT_LAP_DISTANCE_M, type LapRules } from './laps';
 import type { Lap, WorkoutData } from './types';
 
 export type LapKind = 'lap' | 'split' | 'interval';
@@ -12,6 +12,11 @@ export interface LapTable {
 
 function hasSameBoundaries(left: readonly Lap[], right: readonly Lap[]): boolean {
   return left.length === right.length && left.every(({ endSec }, index) => endSec === right[index].endSec);
+}
+
+/** Splits for a runner in miles whose laps are only the default kilometres. */
+export function selectInitialLapKind({ lapDistanceM, lapMarksSec }: LapRules, units: Units): LapKind {
+  return units === 'mi' && lapDistanceM === DEFAULT_LAP_DISTANCE_M && lapMarksSec.length === 0 ? 'split' : 'lap';
 }
 
 /** The laps, then the splits and the intervals unless they repeat the totals or an earlier table. */

@@ -37,13 +37,13 @@ test('restores a renamed backup into a fresh install, once, with an identical FI
   await app.openTab('History');
   await expect(page.getByText('No workouts yet')).toBeVisible();
   await app.openTab('Settings');
-  await chooseFile(app, 'Restore', backup.buffer);
+  await chooseFile(app, 'Restore from a backup file', backup.buffer);
   await expect(page.getByText('Added 1 workout.')).toBeVisible();
   await app.pressButton('View History');
   await expect(page.getByRole('button', { name: /^Hills 🏃/ })).toBeVisible();
 
   await app.openTab('Settings');
-  await chooseFile(app, 'Restore', backup.buffer);
+  await chooseFile(app, 'Restore from a backup file', backup.buffer);
   await expect(page.getByText('Skipped 1 workout already on this phone.')).toBeVisible();
   expect(await downloadFitFile(app, workoutId)).toEqual(expectedFitFile);
 });
@@ -65,14 +65,14 @@ test('names the cause of each refusal and of a full disk', async ({ app, page })
     [Buffer.from('GIF89a'), 'This isn’t a Stillmile backup'],
     [Buffer.from('Stillmile backup 99\n'), 'This backup is from a newer Stillmile'],
   ]) {
-    await chooseFile(app, 'Restore', bytes);
+    await chooseFile(app, 'Restore from a backup file', bytes);
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await app.pressButton('Close');
   }
   expect(await countRows(app, 'workouts')).toBe(0);
 
   await app.setSimulatorState({ isDiskFull: true });
-  await chooseFile(app, 'Restore', buffer);
+  await chooseFile(app, 'Restore from a backup file', buffer);
   await expect(page.getByRole('heading', { name: 'Couldn’t finish restoring' })).toBeVisible();
   await app.setSimulatorState({ isDiskFull: false });
   await chooseFile(app, 'Choose a file', buffer);
@@ -84,13 +84,13 @@ test('shows progress, stops at Cancel and adds the rest when run again', async (
   await app.openTab('Settings');
   // An open transaction holds the restore at its first workout.
   await lockDatabase(app);
-  await chooseFile(app, 'Restore', buffer);
+  await chooseFile(app, 'Restore from a backup file', buffer);
   await expect(page.getByRole('progressbar', { name: 'Restoring your workouts' })).toBeVisible();
   await app.pressButton('Cancel');
   await unlockDatabase(app);
   await expect(page.getByText('Restore the same file again for the remaining 1 workout.')).toBeVisible();
   await app.pressButton('Done');
-  await chooseFile(app, 'Restore', buffer);
+  await chooseFile(app, 'Restore from a backup file', buffer);
   await expect(page.getByRole('heading', { name: 'Backup restored' })).toBeVisible();
   expect(await countRows(app, 'workouts')).toBe(2);
 });

@@ -10,6 +10,14 @@ test('shows the first-run guide, then live chips and the last workout', async ({
   await expect(page).toHaveURL(`/workouts/${workoutId}`);
 });
 
+test('shows the year of a last workout from another year', async ({ app, page }) => {
+  const card = page.getByRole('button', { name: /Time 30 minutes/ });
+  await app.insertWorkout({ startedAt: Date.UTC(2026, 0, 4, 12) });
+  await expect(card).toContainText('2026');
+  await app.insertWorkout({ seed: 2 });
+  await expect(card).not.toContainText(/202[67]/);
+});
+
 test('a double tap starts one workout, and the button then returns to it', async ({ app, page }) => {
   await app.pairDevices();
   await page.getByRole('button', { name: 'Start workout' }).evaluate((button: HTMLElement) => {

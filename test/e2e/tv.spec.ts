@@ -56,7 +56,7 @@ test('the free tier previews the standard layout, and the custom one opens Upgra
   await app.pressButton('TV dashboard Not connected');
   await expect(page.getByRole('heading', { name: 'No TV connected' })).toBeVisible();
   await expect(page.getByRole('img', { name: /^TV preview: Speed, Heart rate, Distance/ })).toBeVisible();
-  await app.pressButton('Create custom dashboard, needs Stillmile Pro');
+  await app.pressButton('Create custom TV dashboard, needs Stillmile Pro');
   await expect(page).toHaveURL('/upgrade');
 });
 
@@ -130,7 +130,7 @@ test.describe('with the simulated TV', () => {
     await expect(tiles).toHaveText(STANDARD_TILES);
 
     await app.pressButton('TV dashboard');
-    await app.pressButton('Create custom dashboard');
+    await app.pressButton('Create custom TV dashboard');
     await app.pressButton('Delete Speed');
     await app.pressButton('Delete Calories');
     await app.pressButton('Save');
