@@ -16,7 +16,8 @@ export function RunningWorkoutBar(): ReactElement | null {
   const line = useLiveState(
     useShallow(({ workout }) => workout && status && formatStatusLine(status.statusText, workout, units)),
   );
-  if (!line) return null;
+  if (!status || !line) return null;
+  const { isWarning } = status;
   return (
     <Pressable
       role="button"
@@ -24,10 +25,13 @@ export function RunningWorkoutBar(): ReactElement | null {
       className="min-h-12 flex-row items-center gap-3 border-t border-background bg-primary px-4 py-1 active:opacity-80"
       onPress={() => router.navigate('/activity')}
     >
-      <Text isTabular className="flex-1 font-bold leading-5 text-primary-foreground">
+      <Text
+        isTabular
+        className={`flex-1 font-bold leading-5 ${isWarning ? 'text-warning-foreground' : 'text-primary-foreground'}`}
+      >
         {line.text}
       </Text>
-      <Icon as={ChevronUp} color="primaryForeground" />
+      <Icon as={ChevronUp} color={isWarning ? 'warningForeground' : 'primaryForeground'} />
     </Pressable>
   );
 }

@@ -15,6 +15,7 @@ import { useLiveState, useRuntime } from '@/lib/hooks/useRuntime';
 import { mergeClasses } from '@/lib/theme/mergeClasses';
 
 import { ConnectionDialog } from './ConnectionDialog';
+import { ConnectTreadmillLink } from './ConnectTreadmillLink';
 
 const NOTICE_ICONS: Record<WorkoutNotice['type'], LucideIcon> = {
   writeError: TriangleAlert,
@@ -67,7 +68,8 @@ export function StatusStrip(props: StatusStripProps): ReactElement | null {
   const connections = useStore(useRuntime().devices.connections);
   const source = useLiveState(useShallow(({ workout }) => workout && selectNoticeSource(workout)));
   const notices = source ? listWorkoutNotices(source, connections) : [];
-  if (notices.length === 0) return null;
+  const hasTreadmill = connections.treadmill?.status === 'connected' || source?.droppedDevices.includes('treadmill');
+  if (notices.length === 0 && hasTreadmill) return null;
   return (
     <ScrollView
       tabIndex={0}
@@ -79,6 +81,7 @@ export function StatusStrip(props: StatusStripProps): ReactElement | null {
       {notices.map((notice) => (
         <NoticeRow key={notice.type} notice={notice} {...props} />
       ))}
+      {!hasTreadmill && <ConnectTreadmillLink {...props} />}
     </ScrollView>
   );
 }

@@ -37,8 +37,12 @@ test('shows the current and last interval and the current lap after a lap mark',
   });
   expect(formatLapLine(workout, 'km').text).toBe('Interval 2 · 1.20 km · 6:14');
   expect(formatLastSplits(workout, 'km')).toEqual([
-    { text: 'Last 12:23', spoken: 'Last interval 12 minutes 23 seconds' },
-    { text: 'Lap 4 · 2:14', spoken: 'Lap 4, 2 minutes 14 seconds' },
+    { text: 'Last interval 12:23', spoken: 'Last interval 12 minutes 23 seconds' },
+    { text: 'On lap 4 · 2:14', spoken: 'On lap 4, 2 minutes 14 seconds' },
   ]);
-  expect(formatLastSplits(workout, 'mi').map(({ text }) => text)).toEqual(['Last 12:23', 'Lap 4', 'Mile 8:40']);
+  expect(formatLastSplits(workout, 'mi').map(({ text }) => text)).toEqual([
+    'Last interval 12:23',
+    'Last mile 8:40',
+    'On lap 4',
+  ]);
 });

@@ -22,8 +22,8 @@ export function formatStatusLine(statusText: string, workout: LiveWorkout, units
   return joinLine(statusText, [formatDuration(workout.durationSec), formatDistance(workout.distanceM, units)]);
 }
 
-function formatLapTitle(noun: 'Lap' | 'Interval', { index }: LiveLap): string {
-  return `${noun} ${index + 1}`;
+function formatLapTitle(label: string, { index }: LiveLap): string {
+  return `${label} ${index + 1}`;
 }
 
 /** The current lap or, after a tap on Lap, the current interval. */
@@ -35,24 +35,21 @@ export function formatLapLine({ currentLap, intervals, distanceM }: LiveWorkout,
   ]);
 }
 
-function formatSplit(label: string, durationSec: number, spokenLabel = label): DisplayText {
+function formatSplit(label: string, durationSec: number): DisplayText {
   const { value, spoken } = formatDuration(durationSec);
-  return { text: `${label} ${value}`, spoken: `${spokenLabel} ${spoken}` };
+  return { text: `${label} ${value}`, spoken: `${label} ${spoken}` };
 }
 
 /** What accompanies the lap line: the last lap, or the last interval and the current lap; in miles, the last mile too. */
 export function formatLastSplits(workout: LiveWorkout, units: Units): DisplayText[] {
   const { currentLap, lastLap, intervals, lastMileSec } = workout;
-  const mileSplits =
-    units === 'mi' && lastMileSec !== null
-      ? [formatSplit(intervals ? 'Mile' : 'Last mile', lastMileSec, 'Last mile')]
-      : [];
+  const mileSplits = units === 'mi' && lastMileSec !== null ? [formatSplit('Last mile', lastMileSec)] : [];
   if (!intervals) return lastLap ? [formatSplit('Last lap', lastLap.durationSec), ...mileSplits] : mileSplits;
-  // One line holds two durations at the largest font scale, so the mile's replaces the lap's.
+  // The line has room for two durations, so the mile's replaces the lap's.
   const lapDurations = mileSplits.length > 0 ? [] : [formatDuration(currentLap.durationSec)];
   return [
-    formatSplit('Last', intervals.last.durationSec, 'Last interval'),
-    joinLine(formatLapTitle('Lap', currentLap), lapDurations),
+    formatSplit('Last interval', intervals.last.durationSec),
     ...mileSplits,
+    joinLine(formatLapTitle('On lap', currentLap), lapDurations),
   ];
 }

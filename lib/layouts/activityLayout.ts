@@ -6,7 +6,7 @@ import type { Size } from './tileText';
 const REQUIRED_WIDTHS = { portrait: { fixedDp: 0, scaledDp: 195 }, landscape: { fixedDp: 276, scaledDp: 284 } };
 const CONTROL_COLUMN_WIDTH = { fixedDp: 68, scaledDp: 72 };
 /** The width that fits the lap line and the last splits in one row. Miles add the last mile. */
-const LAP_ROW_WIDTHS_DP = { km: 350, mi: 440 };
+const LAP_ROW_WIDTHS_DP = { km: 385, mi: 440 };
 const HEADER_BUTTONS_WIDTH_DP = 200;
 /** In landscape the title shares the header with the zone band. */
 const LANDSCAPE_TITLE_FRACTION = 0.19;

@@ -77,7 +77,7 @@ test('marks a lap, pauses, resumes, and finishes on a hold but not on a tap', as
   await app.pressButton('Lap');
   await app.fastForward(10);
   await expect(page.getByText('Interval 2 · 0.03 km · 0:10')).toBeVisible();
-  await expect(page.getByText('Last 0:40')).toBeVisible();
+  await expect(page.getByText('Last interval 0:40')).toBeVisible();
   await app.pressButton('Pause');
   await app.fastForward(30);
   await expect(page.getByText('Paused', { exact: true })).toBeVisible();
@@ -158,4 +158,12 @@ test('starts no workout after a reload of the waiting screen', async ({ app, pag
   await app.pairDevices();
   await expect(page.getByRole('button', { name: 'Start workout' })).toBeVisible();
   expect(await app.queryDatabase('SELECT id FROM workouts')).toEqual([]);
+});
+
+test('offers to connect a treadmill after a start without one', async ({ app, page }) => {
+  for (const name of ['Start workout', 'Start without a treadmill', 'Connect a treadmill', /^Home treadmill/, 'Back'])
+    await app.pressButton(name);
+  await app.fastForward(3);
+  await expect(getTile(page, 'Speed')).toContainText('10.8');
+  await expect(page.getByText('Connect a treadmill')).toHaveCount(0);
 });

@@ -8,13 +8,13 @@ test('shows the same intervals live and in Summary, uncut by automatic laps', as
   const initialBox = await speedTile.boundingBox();
   await app.pressButton('Lap');
   await app.fastForward(400);
-  for (const text of ['Interval 2 · 1.20 km · 6:40', 'Last 1:40', 'Lap 3 · 2:46']) {
+  for (const text of ['Interval 2 · 1.20 km · 6:40', 'Last interval 1:40', 'On lap 3 · 2:46']) {
     await expect(page.getByText(text)).toBeVisible();
   }
   expect(await speedTile.boundingBox()).toEqual(initialBox);
   await app.pressButton('Lap');
   await app.fastForward(50);
-  await expect(page.getByText('Last 6:40')).toBeVisible();
+  await expect(page.getByText('Last interval 6:40')).toBeVisible();
 
   await finishWorkout(app);
   await expect(page.getByRole('group', { name: /^Lap \d/ })).toHaveCount(4);

@@ -155,7 +155,7 @@ test.describe('with the simulated TV', () => {
     await startWorkout(app);
     await app.fastForward(20);
     await app.pressButton('Lap');
-    await expect(getTv(page)).toContainText('Last 0:20');
+    await expect(getTv(page)).toContainText('Last interval 0:20');
     await expectLegibleResolutions(page);
     await finishWorkout(app);
     await expect(getTv(page)).toContainText('Workout complete');
