@@ -85,6 +85,7 @@ export function WorkoutList({ months, header, footer, onEndReached }: WorkoutLis
         extraData={swipedId}
         keyExtractor={({ id }) => id}
         stickySectionHeadersEnabled={false}
+        initialNumToRender={6}
         windowSize={7}
         contentContainerStyle={{ padding: 16 }}
         ListHeaderComponent={header}
