@@ -22,7 +22,7 @@ export function RunningWorkoutBar(): ReactElement | null {
     <Pressable
       role="button"
       aria-label={`Open workout. ${line.spoken}`}
-      className="min-h-12 flex-row items-center gap-3 border-t border-background bg-primary px-4 py-1 active:opacity-80"
+      className={`min-h-12 flex-row items-center gap-3 border-t border-background px-4 py-1 active:opacity-80 ${isWarning ? 'bg-warning' : 'bg-primary'}`}
       onPress={() => router.navigate('/activity')}
     >
       <Text

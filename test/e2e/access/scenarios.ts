@@ -217,6 +217,6 @@ export const SCENARIOS: Record<string, Entry[]> = {
       [disableLongTimeouts, ({ page }) => page.getByRole('button', { name: /^TV/ }).click({ force: true })],
     ],
     ['TV dashboard, custom', '/tv', 'Showing on your TV', ['Dismiss message', connectTv, 'TV dashboard']],
-    ['TV screen editor', '/layouts/[id]', 'TV screen', ['Edit custom TV dashboard']],
+    ['TV dashboard editor', '/layouts/[id]', 'Custom TV dashboard', ['Edit custom TV dashboard']],
   ],
 };

@@ -44,7 +44,10 @@ export function setUnits(units: 'km' | 'mi'): Step {
 
 export function restoreFile(path: string): Step {
   return async (app) => {
-    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton('Restore')]);
+    const [chooser] = await Promise.all([
+      app.page.waitForEvent('filechooser'),
+      app.pressButton('Restore from a backup file'),
+    ]);
     await chooser.setFiles(path);
   };
 }
