@@ -31,11 +31,6 @@ interface Session {
   lapTracker: LiveLapTracker;
 }
 
-/** Null once the runner has removed the treadmill, although the workout keeps its `treadmillId`. */
-function getUsedTreadmillId({ workout, checkpoint }: UnfinishedWorkout): string | null {
-  return checkpoint.recording.usedDevices.includes('treadmill') ? workout.treadmillId : null;
-}
-
 /** Joins the devices, the clock, the recording and the database, and publishes the live state. */
 export class Recorder {
   private readonly sensors = new Sensors();
@@ -80,7 +75,7 @@ export class Recorder {
         case 'heartRate':
           return this.sensors.setHeartRate(event.kind, event.hr, nowMs);
         case 'treadmillRecord':
-          if (this.unfinishedWorkout && getUsedTreadmillId(this.unfinishedWorkout) === this.sensors.treadmill.deviceId)
+          if (this.unfinishedWorkout?.workout.treadmillId === this.sensors.treadmill.deviceId)
             this.recordsSinceLaunch.push({ reading: event.reading, timeMs: nowMs });
           if (!recording) return this.sensors.treadmill.applyRecord(event.reading, nowMs);
           recording.pausesWithBelt = this.core.settings.getState().pausesWithBelt;
@@ -110,7 +105,7 @@ export class Recorder {
     const { unfinishedWorkout } = this;
     if (!unfinishedWorkout || this.pendingFinish)
       return this.applyCommand((recording, nowMs) => recording.resumeTimer(nowMs));
-    if (getUsedTreadmillId(unfinishedWorkout) === null) this.hooks.disconnectDevice('treadmill');
+    if (!unfinishedWorkout.checkpoint.recording.usedDevices.includes('treadmill')) this.hooks.disconnectDevice('treadmill');
     this.openSession(
       recoverRecording(unfinishedWorkout, this.recordsSinceLaunch.splice(0), this.sensors, this.core.services.clock),
     );

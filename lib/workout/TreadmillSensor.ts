@@ -122,7 +122,7 @@ export class TreadmillSensor {
 
     const isDistanceAbsent =
       values.getValue('distanceM', nowMs) === null && (counters.distanceM === null || !this.isStreamNew(nowMs));
-    // Some treadmills keep sending the last speed after a stop, so an unchanged counter needs other evidence of movement.
+    // Some treadmills repeat the last speed after a stop, so an unchanged counter needs other evidence of movement.
     const canIntegrate =
       counters.hasDistanceRisen && !isDistanceAbsent
         ? nowMs - this.elapsedChangeMs < STOPPED_TIMEOUT_MS
