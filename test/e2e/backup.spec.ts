@@ -3,11 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { expect, INITIAL_EPOCH_MS, test } from './fixtures';
 import { countRows, lockDatabase, unlockDatabase } from './historyActions';
 
-async function downloadFile(app, buttonName) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressButton(buttonName)]);
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
-}
-
 async function chooseFile(app, buttonName, buffer) {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.pressButton(buttonName)]);
   await chooser.setFiles({ name: 'renamed (1).txt', mimeType: 'text/plain', buffer });
@@ -15,7 +10,8 @@ async function chooseFile(app, buttonName, buffer) {
 
 async function downloadFitFile(app, workoutId) {
   await app.launchApp(`/workouts/${workoutId}`);
-  return downloadFile(app, 'Share FIT');
+  const { name, buffer } = await app.downloadFile('Share FIT');
+  return { name, buffer };
 }
 
 async function reinstallApp(app) {
@@ -28,7 +24,7 @@ test('restores a renamed backup into a fresh install, once, with an identical FI
   const workoutId = await app.insertWorkout({ title: 'Hills 🏃', durationSec: 600 });
   const expectedFitFile = await downloadFitFile(app, workoutId);
   await app.launchApp('/settings');
-  const backup = await downloadFile(app, 'Back up');
+  const backup = await app.downloadFile('Back up');
   expect(backup.name).toBe('2027-01-05 Stillmile backup.stillmile');
   await expect(page.getByText(/Tuesday.*2027/)).toBeVisible();
 
@@ -55,7 +51,7 @@ test('names the cause of each refusal and of a full disk', async ({ app, page })
   await app.pressButton('Back up');
   await expect(page.getByRole('heading', { name: 'Your phone’s storage is full' })).toBeVisible();
   await app.setSimulatorState({ isDiskFull: false });
-  const { buffer } = await downloadFile(app, 'Try again');
+  const { buffer } = await app.downloadFile('Try again');
   await reinstallApp(app);
 
   for (const [bytes, title] of [

@@ -67,8 +67,8 @@ test('acceptance 10: a lapse shows the default layout and keeps history and sing
   await expect(page).toHaveURL('/upgrade');
   await app.pressButton('Close');
   await app.pressButton(/Distance 0\.30 kilometres/);
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share FIT')]);
-  expect(download.suggestedFilename()).toMatch(/\.fit$/);
+  const file = await app.downloadFile('Share FIT');
+  expect(file.name).toMatch(/\.fit$/);
 });
 
 test('goes from free through the limit, a trial, an unreachable store and a lapse to renewal', async ({

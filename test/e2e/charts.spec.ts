@@ -6,10 +6,6 @@ import { finishWorkout, startWorkout } from './workoutActions';
 const getPlot = (page, name) => page.getByRole('img', { name: `${name} chart` });
 const getCursor = (page) => page.getByRole('group', { name: /^At \d/ });
 
-async function openGeneratedWorkout(app, options = {}) {
-  await app.launchApp(`/workouts/${await app.insertWorkout(options)}`);
-}
-
 /** Drags a touch point from the centre of `locator`. */
 async function dragTouch(page, locator, deltaX, deltaY) {
   await locator.hover();
@@ -43,7 +39,7 @@ test('moves the cursor with a horizontal drag and with a tap', async ({ app, pag
 });
 
 test('scrolls on a vertical drag and sets no cursor', async ({ app, page }) => {
-  await openGeneratedWorkout(app);
+  await app.openGeneratedWorkout();
   await dragTouch(page, getPlot(page, 'Heart rate'), 20, -250);
   await expect(page.getByRole('heading', { name: 'Evening run' })).not.toBeInViewport();
   await expect(getCursor(page)).toHaveCount(0);
@@ -51,7 +47,7 @@ test('scrolls on a vertical drag and sets no cursor', async ({ app, page }) => {
 
 test('steps the cursor by keyboard through the recorded values of a 10-hour workout', async ({ app, page }) => {
   const options = { seed: 1, startedAt: 0, durationSec: 36_000 };
-  await openGeneratedWorkout(app, options);
+  await app.openGeneratedWorkout(options);
   for (const name of ['Later', 'Later', 'Later', 'Earlier']) {
     await page.getByRole('button', { name: `${name} in the workout` }).press('Enter');
   }
@@ -61,7 +57,7 @@ test('steps the cursor by keyboard through the recorded values of a 10-hour work
 
 test('counts the time axis of a trimmed workout from its kept start', async ({ app, page }) => {
   const correction = { keptRange: { startSec: 300, endSec: 1500 }, distanceM: 4000, recordedSport: 'run' };
-  await openGeneratedWorkout(app, { correction });
+  await app.openGeneratedWorkout({ correction });
   await app.pressButton('Earlier in the workout');
   await expect(getCursor(page)).toHaveText('20:00 · 4.00 km');
 });

@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './fixtures';
 import { finishWorkout, startWorkout } from './workoutActions';
@@ -23,13 +22,12 @@ test('shares a log that replays to the totals of the workout', async ({ app, pag
   await app.pressButton(/treadmill, Connected/i);
   await app.pressButton('Share connection log');
   await expect(page.getByText('It includes your heart rate.')).toBeVisible();
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
+  const file = await app.downloadFile('Share');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  expect(download.suggestedFilename()).toBe('stillmile-connection-log.json');
-  const path = await download.path();
-  expect(await readFile(path, 'utf8')).not.toMatch(/simulated-|Home treadmill|Chest strap/);
-  const output = execFileSync('npm', ['run', '--silent', 'replay', '--', '--json', path], { encoding: 'utf8' });
+  expect(file.name).toBe('stillmile-connection-log.json');
+  expect(file.buffer.toString()).not.toMatch(/simulated-|Home treadmill|Chest strap/);
+  const output = execFileSync('npm', ['run', '--silent', 'replay', '--', '--json', file.path], { encoding: 'utf8' });
   const { workout, laps, samples } = JSON.parse(output);
   const [totals] = await app.queryDatabase('SELECT durationSec, distanceM, kcal, avgHr, maxHr FROM workouts');
   expect(totals).toMatchObject({ durationSec: 120, distanceM: 360 });
@@ -50,6 +48,6 @@ test('explains an empty log and a full disk, and shares on the next try', async 
   await app.pressButton('Share');
   await expect(page.getByRole('alert')).toContainText('storage is full');
   await app.setSimulatorState({ isDiskFull: false });
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Try again')]);
-  expect(await readFile(await download.path(), 'utf8')).toContain('"characteristic":"2acd"');
+  const file = await app.downloadFile('Try again');
+  expect(file.buffer.toString()).toContain('"characteristic":"2acd"');
 });

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { decodeFitFile } from '../decodeFitFile';
 import { expect, test } from './fixtures';
 import { pressDialogButton } from './historyActions';
@@ -7,7 +5,6 @@ import { finishWorkout, startWorkout } from './workoutActions';
 
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 const getGroup = (page, name) => page.getByRole('group', { name, exact: true });
-const getHealthState = (page) => page.evaluate(() => simulator.services.health.store.getState());
 
 async function openForm(app) {
   await app.pressButton(/^Correct workout/);
@@ -20,8 +17,8 @@ async function saveForm(app) {
 }
 
 async function downloadFitBytes(app) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressButton('Share FIT')]);
-  return readFile(await download.path());
+  const file = await app.downloadFile('Share FIT');
+  return file.buffer;
 }
 
 async function correctFromSummaryWithAutoSync(app) {
@@ -61,7 +58,7 @@ test('a correction changes the totals and exports, and Restore original gives th
   await expect(getGroup(page, 'FIT file')).toContainText('before your correction');
   await expect(getGroup(page, 'Apple Health')).toContainText('Saved before your correction');
   await app.pressButton('Save again to Apple Health');
-  await expect.poll(async () => (await getHealthState(page)).sessions[workoutId].workout.distanceM).toBe(2500);
+  await expect.poll(async () => (await app.getHealthState()).sessions[workoutId].workout.distanceM).toBe(2500);
   await expect(getGroup(page, 'Apple Health').getByText('Saved', { exact: true })).toBeVisible();
   const { sessions, laps } = await decodeFitFile(await downloadFitBytes(app));
   expect(sessions).toMatchObject([{ sport: 'walking', total_elapsed_time: 1350, total_distance: 2500 }]);
@@ -79,7 +76,7 @@ test('auto-sync sends only the corrected workout, and the next one starts as a w
   await correctFromSummaryWithAutoSync(app);
   await app.pressButton('Save');
   await expect(getGroup(page, 'Apple Health').getByText('Saved', { exact: true })).toBeVisible();
-  const { saveRequests, sessions } = await getHealthState(page);
+  const { saveRequests, sessions } = await app.getHealthState();
   expect(saveRequests).toHaveLength(1);
   expect(Object.values(sessions)).toMatchObject([{ workout: { sport: 'walk', distanceM: 200 } }]);
 
@@ -96,7 +93,7 @@ test('Discard after a correction sends nothing', async ({ app, page }) => {
   await pressDialogButton(app, 'Discard');
   await expect(page.getByRole('button', { name: 'Start workout' })).toBeVisible();
   await app.fastForward(5);
-  expect((await getHealthState(page)).saveRequests).toEqual([]);
+  expect((await app.getHealthState()).saveRequests).toEqual([]);
 });
 
 test('a workout without a treadmill gets its distance', async ({ app, page }) => {
@@ -134,7 +131,7 @@ test('the idle time of a drop that lasted until Finish can be counted, trimmed a
 });
 
 test('the form changes nothing until a valid edit is stored', async ({ app, page }) => {
-  await app.launchApp(`/workouts/${await app.insertWorkout()}`);
+  await app.openGeneratedWorkout();
   const originalRows = await app.queryDatabase('SELECT * FROM workouts');
   await openForm(app);
   await saveForm(app);

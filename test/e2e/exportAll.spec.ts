@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { unzipSync } from 'fflate';
 
 import { decodeFitFile } from '../decodeFitFile';
@@ -25,9 +23,9 @@ test('reports a full disk, then downloads one ZIP with a FIT file for each worko
   await expect(page.getByRole('heading', { name: 'Your phone’s storage is full' })).toBeVisible();
 
   await app.setSimulatorState({ isDiskFull: false });
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Try again')]);
-  expect(download.suggestedFilename()).toBe('2027-01-05 Stillmile workouts.zip');
-  const entries = unzipSync(await readFile(await download.path()));
+  const file = await app.downloadFile('Try again');
+  expect(file.name).toBe('2027-01-05 Stillmile workouts.zip');
+  const entries = unzipSync(file.buffer);
   expect(Object.keys(entries)).toEqual(['2027-01-05 5 10 km.fit', '2027-01-05 5 10 km (2).fit']);
   const files = await Promise.all(Object.values(entries).map(decodeFitFile));
   expect(files.map(({ records }) => records.length)).toEqual([300, 600]);

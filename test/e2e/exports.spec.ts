@@ -1,11 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { decodeFitFile } from '../decodeFitFile';
 import { expect, test } from './fixtures';
-import { finishWorkout, startWorkout } from './workoutActions';
+import { recordWorkout } from './workoutActions';
 
 const getRow = (page, name) => page.getByRole('group', { name, exact: true });
-const getHealthState = (page) => page.evaluate(() => simulator.services.health.store.getState());
 const getUploadCount = (page) => page.evaluate(() => simulator.services.social.store.getState().uploadRequests.length);
 const setOnline = (page, isOnline) =>
   page.evaluate((state) => simulator.services.network.setState(state), { isOnline });
@@ -15,17 +12,6 @@ function setOutcome(page, destination, outcome) {
     ([name, value]) => simulator.services[name].store.setState({ outcome: value }),
     [destination, outcome],
   );
-}
-
-async function recordWorkout(app, durationSec = 10) {
-  await app.openTab('Home');
-  await startWorkout(app);
-  await app.fastForward(durationSec);
-  await finishWorkout(app);
-}
-
-async function openStoredWorkout(app) {
-  await app.launchApp(`/workouts/${await app.insertWorkout()}`);
 }
 
 async function connectSocial(app) {
@@ -40,12 +26,13 @@ async function enableSwitch(page, name) {
 }
 
 async function downloadFitFile(app) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.pressButton('Share FIT')]);
-  expect(download.suggestedFilename()).toMatch(/^2027-01-05.*\.fit$/);
-  return decodeFitFile(await readFile(await download.path()));
+  const file = await app.downloadFile('Share FIT');
+  expect(file.name).toMatch(/^2027-01-05.*\.fit$/);
+  return decodeFitFile(file.buffer);
 }
 
 test('acceptance 7: a shared FIT file has laps and records and no position field', async ({ app }) => {
+  await app.openTab('Home');
   await recordWorkout(app, 400);
   const fitFile = await downloadFitFile(app);
   const [{ durationSec }] = await app.queryDatabase('SELECT durationSec FROM workouts');
@@ -61,6 +48,7 @@ test('acceptance 7: a shared FIT file has laps and records and no position field
 test('acceptance 8: no upload happens until auto-sync is turned on', async ({ app, page }) => {
   await connectSocial(app);
   await expect(page.getByRole('switch', { name: 'Save workouts automatically' })).not.toBeChecked();
+  await app.openTab('Home');
   await recordWorkout(app);
   await app.pressButton('Save');
   await expect(page).toHaveURL(/\/workouts\//);
@@ -68,25 +56,26 @@ test('acceptance 8: no upload happens until auto-sync is turned on', async ({ ap
 
   await app.launchApp('/settings');
   await enableSwitch(page, 'Upload workouts automatically');
+  await app.openTab('Home');
   await recordWorkout(app);
   await expect(getRow(page, 'Run Club')).toContainText('Syncs when you leave this screen');
   expect(await getUploadCount(page)).toBe(0);
   await app.pressButton('Save');
   await expect(getRow(page, 'Run Club')).toContainText('Uploaded');
   expect(await getUploadCount(page)).toBe(1);
-  expect((await getHealthState(page)).saveRequests).toEqual([]);
+  expect((await app.getHealthState()).saveRequests).toEqual([]);
 });
 
 test('acceptance 9: a denied health permission fails the export and links to settings', async ({ app, page }) => {
   await setOutcome(page, 'health', 'deny');
-  await openStoredWorkout(app);
+  await app.openGeneratedWorkout();
   await app.pressButton('Save to Apple Health');
   await expect(getRow(page, 'Apple Health')).toContainText('Permission denied');
   expect(await app.queryDatabase('SELECT destination, status, error FROM exportRecords')).toEqual([
     { destination: 'health', status: 'failed', error: 'Permission denied' },
   ]);
   await app.pressButton('Open settings');
-  expect(await getHealthState(page)).toMatchObject({ openSettingsCount: 1, saveRequests: [] });
+  expect(await app.getHealthState()).toMatchObject({ openSettingsCount: 1, saveRequests: [] });
 
   await setOutcome(page, 'health', 'grant');
   await app.pressButton('Retry Apple Health');
@@ -97,6 +86,7 @@ test('offline, the upload stays pending while the health store and Share FIT wor
   await connectSocial(app);
   await enableSwitch(page, 'Save workouts automatically');
   await setOnline(page, false);
+  await app.openTab('Home');
   await recordWorkout(app);
   await app.pressButton('Upload to Run Club');
   await expect(getRow(page, 'Run Club')).toContainText('Uploads when you’re back online');
@@ -111,7 +101,7 @@ test('offline, the upload stays pending while the health store and Share FIT wor
 });
 
 test('connects from a workout, retries after a timeout and asks before a second upload', async ({ app, page }) => {
-  await openStoredWorkout(app);
+  await app.openGeneratedWorkout();
   await setOutcome(page, 'social', 'error');
   await app.pressButton('Connect and upload to Run Club');
   await expect(page.getByRole('alert')).toContainText('Couldn’t connect to Run Club');
@@ -163,6 +153,7 @@ test('without an uploader, Settings points to Share FIT and a workout has no upl
   await page.evaluate(() => (simulator.services.social = null));
   await app.openTab('Settings');
   await expect(page.getByText('To send a workout to another app, open it and tap Share FIT.')).toBeVisible();
+  await app.openTab('Home');
   await recordWorkout(app);
   await expect(getRow(page, 'FIT file')).toBeVisible();
   await expect(page.getByText('Run Club')).toHaveCount(0);

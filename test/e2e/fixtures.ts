@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { GeneratorOptions } from '@/dev/generateWorkout';
@@ -52,12 +54,27 @@ export class AppDriver {
     });
   }
 
+  async openGeneratedWorkout(options?: Partial<GeneratorOptions>) {
+    await this.launchApp(`/workouts/${await this.insertWorkout(options)}`);
+  }
+
+  getHealthState() {
+    return this.page.evaluate(() => simulator.services.health.store.getState());
+  }
+
   queryDatabase(sql: string) {
     return this.page.evaluate((query) => simulator.runtime.database.getAllAsync(query, []), sql);
   }
 
   pressButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
+  /** In the browser, a shared file is a download. */
+  async downloadFile(buttonName: string) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.pressButton(buttonName)]);
+    const path = await download.path();
+    return { name: download.suggestedFilename(), path, buffer: await readFile(path) };
   }
 
   openTab(name: 'Home' | 'History' | 'Settings') {

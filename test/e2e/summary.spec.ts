@@ -1,12 +1,6 @@
 import { expect, test } from './fixtures';
 import { countRows, pressDialogButton } from './historyActions';
-import { finishWorkout, startWorkout } from './workoutActions';
-
-async function recordWorkout(app, durationSec) {
-  await startWorkout(app);
-  await app.fastForward(durationSec);
-  await finishWorkout(app);
-}
+import { finishWorkout, recordWorkout, startWorkout } from './workoutActions';
 
 /** The returned function lists the number of stored workouts at each `releaseAutoSync` call. */
 async function spyOnRelease(page) {

@@ -15,6 +15,13 @@ export async function finishWorkout(app: AppDriver) {
   await expect(app.page).toHaveURL(/\/summary\//);
 }
 
+/** From Home to Summary. */
+export async function recordWorkout(app: AppDriver, durationSec = 10) {
+  await startWorkout(app);
+  await app.fastForward(durationSec);
+  await finishWorkout(app);
+}
+
 export async function swipeGrid({ page }: AppDriver, startX: number, endX: number) {
   await page.mouse.move(startX, 400);
   await page.mouse.down();
