@@ -204,6 +204,13 @@ test('credits nothing for a calorie target that counts down', async () => {
   await expectTotals(driver, { kcal: 0 });
 });
 
+test('stores the speed as soon as the elapsed time returns from 0', async () => {
+  const driver = await startRecording();
+  await driver.runSeconds(10, { speedMps: 0, ...ZERO_COUNTERS });
+  await driver.runSeconds(1, { distanceM: 6, elapsedSec: 2 });
+  expect(driver.phone.runtime.live.getState().readings.speedMps).toBe(3);
+});
+
 test('integrates no impossible speed', async () => {
   const driver = await startRecording({}, SPEED_ONLY);
   await driver.runSeconds(1, { ...SPEED_ONLY, speedMps: 150 });

@@ -99,6 +99,8 @@ export class TreadmillSensor {
     if (nowMs - this.lastRecordMs > VALUE_EXPIRY_MS) this.streamStartMs = nowMs;
     this.lastRecordMs = nowMs;
     const previousSpeed = values.getTimedValue('speedMps', nowMs);
+    // A timer that leaves 0 is running, even if it lands on its last non-zero value.
+    if (reading.elapsedSec && values.getValue('elapsedSec', nowMs) === 0) this.elapsedChangeMs = nowMs;
     values.setValues(reading, nowMs);
     const rises = this.updateCounters(reading, nowMs);
     if (rises.distanceRiseM > 0) {
