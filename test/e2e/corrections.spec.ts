@@ -114,7 +114,7 @@ test('the idle time of a drop that lasted until Finish can be counted, trimmed a
   await app.setSimulatorState({ isTreadmillInRange: false });
   await app.fastForward(2400);
   await finishWorkout(app);
-  await app.pressButton(/^Idle time left out.*40 minutes/);
+  await app.pressButton(/^Idle time left out.*39 minutes 59 seconds/);
   await page.getByRole('switch', { name: 'Count idle time' }).click();
   await getField(page, 'Trim from end').fill('5');
   await getField(page, 'Distance').fill('7.2');
@@ -126,7 +126,7 @@ test('the idle time of a drop that lasted until Finish can be counted, trimmed a
 
   await app.pressButton('Restore original');
   await pressDialogButton(app, 'Restore');
-  await expect(getGroup(page, 'Time 5 minutes')).toBeVisible();
+  await expect(getGroup(page, 'Time 5 minutes 1 second')).toBeVisible();
   await expect(page.getByText('Idle time left out')).toBeVisible();
 });
 

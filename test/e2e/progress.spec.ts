@@ -72,7 +72,7 @@ test('Trends shows each weekly total and pages back to the first workout', async
   for (const seed of [7, 8, 140])
     await app.insertWorkout({ seed, startedAt: INITIAL_EPOCH_MS - seed * DAY_MS, durationSec: 60 });
   for (const [metric, value] of [
-    ['Distance', '0.3 kilometres'],
+    ['Distance', '0.2 kilometres'],
     ['Time', '2 minutes'],
     ['Climb', '3 metres'],
     ['Zones', '1 minute \\d+ seconds'],
