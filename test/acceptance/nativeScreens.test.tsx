@@ -124,6 +124,7 @@ test('records a workout, corrects it and finds it in each History view', async (
   await pressControl('Lap');
   await pressControl('Next screen');
   await pressControl('Pause');
+  await act(() => driver.runSeconds(1));
   await pressControl('Resume');
   await pressAndroidBack();
   await pressControl(/^Open workout/);

@@ -44,6 +44,7 @@ test('a correction changes the totals and exports, and Restore original gives th
   await app.launchApp(`/workouts/${workoutId}`);
   const originalBytes = await downloadFitBytes(app);
   await app.pressButton('Save to Apple Health');
+  await expect(getGroup(page, 'Apple Health').getByText('Saved', { exact: true })).toBeVisible();
   await openForm(app);
   await page.getByRole('radio', { name: 'Walk' }).click();
   await getField(page, 'Trim from start').fill('2:30');

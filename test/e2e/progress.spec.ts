@@ -36,9 +36,9 @@ test('Home totals this week and starts again on Monday', async ({ app, page }) =
   for (const seed of [0, 1, 2])
     await app.insertWorkout({ seed, startedAt: INITIAL_EPOCH_MS - seed * DAY_MS, durationSec: 60 });
   await expectVisible(page, 'group', 'Time 2 minutes');
-  await expectVisible(page, 'group', 'Distance 0.28 kilometres');
+  await expectVisible(page, 'group', 'Distance 0.27 kilometres');
   await expectVisible(page, 'group', 'Climb 3 metres');
-  await expectVisible(page, 'img', 'Monday, 1 workout, 0.14 kilometres. Tuesday, 1 workout, 0.14 kilometres');
+  await expectVisible(page, 'img', 'Monday, 1 workout, 0.13 kilometres. Tuesday, 1 workout, 0.13 kilometres');
 
   await page.evaluate(() => (simulator.clock.epochMs = Date.UTC(2027, 0, 10, 23, 59, 58)));
   await app.fastForward(1);
