@@ -87,6 +87,7 @@ export const SCENARIOS: Record<string, Entry[]> = {
     ['Connection dialog', '/activity', 'Keep waiting', ['Connection options']],
     ['Activity, three notices', '/activity', 'Couldn’t save', ['Keep waiting', fillDisk, fastForward(9), 'Pause']],
     ['Finish failed', '/activity', 'Couldn’t finish', ['Finish', 'Finish now', 'Finish workout']],
+    ['Home, warning bar', '/', 'Couldn’t save', ['Cancel', 'Minimise workout']],
     ['Recovery', '/', 'Unfinished workout', [freeDisk, openPath('/')]],
     ['Recovery, failed', '/', 'Couldn’t save this workout', [fillDisk, 'Finish']],
   ],
@@ -128,6 +129,7 @@ export const SCENARIOS: Record<string, Entry[]> = {
     ['Locked screen', '/layouts', 'Part of Stillmile Pro', [openPath('/layouts')]],
     ['Workout, missing', '/workouts/[id]', 'This workout isn’t here', [openPath('/workouts/missing')]],
     ['Unknown link', '/+not-found', 'This link doesn’t open', [openPath('/missing')]],
+    ['Activity, no devices', '/activity', 'Connect a treadmill', ['Go to Home', 'Start workout', /^Start without/]],
   ],
   'loading and failed reads': [
     [
