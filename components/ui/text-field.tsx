@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/mergeClasses';
+import { usePalette } from '@/lib/theme/usePalette';
 
 import { ErrorText } from './error-text';
 import { Text } from './text';
@@ -15,6 +16,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, suffix, hint, error, className, ...props }: TextFieldProps): ReactElement {
+  const palette = usePalette();
   return (
     <View className={mergeClasses('gap-1.5', className)}>
       <Text aria-hidden className="text-sm font-semibold">
@@ -23,9 +25,10 @@ export function TextField({ label, suffix, hint, error, className, ...props }: T
       <View className="flex-row items-center gap-3">
         <TextInput
           aria-label={label}
+          placeholderTextColor={palette.mutedForeground}
           className={mergeClasses(
             // `text-base` adds a line height, which iOS puts wholly above a field's text.
-            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-[1rem] text-foreground placeholder:text-muted-foreground',
+            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-[1rem] text-foreground',
             error ? 'border-destructive-text' : 'border-input',
           )}
           {...props}
