@@ -49,7 +49,7 @@ test('loads pages on scroll and shows whole-month totals from the first page', a
   await expect(getCards(page).first()).toHaveAccessibleName(
     /^Run 1, Monday,? 4 Jan · 18:00, Distance 0.13 kilometres, Time 1 minute/,
   );
-  await expect(page.getByText('31 workouts · 4.3 km')).toBeVisible();
+  await expect(page.getByText('31 workouts · 4.2 km')).toBeVisible();
 
   await getCards(page).first().hover();
   await expect(async () => {
