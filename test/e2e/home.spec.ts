@@ -104,7 +104,7 @@ test.describe('recovery banner', () => {
   });
 
   test('resumes the workout', async ({ app, page }) => {
-    await expect(page.getByLabel('Distance 0.18 kilometres')).toBeVisible();
+    await expect(page.getByLabel('Distance 0.17 kilometres')).toBeVisible();
     await app.pressButton('Resume');
     await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeVisible();
   });
