@@ -8,7 +8,7 @@ export const KCAL_PER_METER = 0.07;
 const VENDOR_STEP_PACKET = Uint8Array.of(0x01, 0x20, 0x10, 0, 0);
 
 export interface TreadmillProfile {
-  counters: 'working' | 'absent' | 'stuckAtZero';
+  counters: 'working' | 'absent' | 'stalledAtZero';
   resolutionM: number;
   hasElapsedTime: boolean;
   whenStopped: 'holds' | 'readsZero' | 'resets' | 'silent' | 'staleSpeed';
@@ -16,7 +16,7 @@ export interface TreadmillProfile {
 }
 
 function drawProfile(random: SeededRandom): TreadmillProfile {
-  const counters = random.drawElement(['working', 'working', 'working', 'absent', 'stuckAtZero'] as const);
+  const counters = random.drawElement(['working', 'working', 'working', 'absent', 'stalledAtZero'] as const);
   const whenStopped = random.drawElement(['holds', 'readsZero', 'resets', 'silent', 'staleSpeed'] as const);
   return {
     counters,
@@ -91,7 +91,7 @@ export class FaultyTreadmill {
     const { counters, resolutionM, hasElapsedTime, whenStopped } = this.profile;
     const isStopped = this.speedMps === 0;
     const readsZero = isStopped && whenStopped === 'readsZero';
-    const consoleM = readsZero || counters === 'stuckAtZero' ? 0 : this.consoleM;
+    const consoleM = readsZero || counters === 'stalledAtZero' ? 0 : this.consoleM;
     return {
       speedMps: isStopped && whenStopped === 'staleSpeed' ? 2 : this.speedMps,
       inclinePct: 2,

@@ -6,7 +6,7 @@ import type { Sample, TimeRange, WorkoutData } from '@/lib/workout/types';
 import { KCAL_PER_METER, MAX_SPEED_MPS, type TreadmillProfile } from './FaultyTreadmill';
 
 const EXPIRY_MS = 5000;
-const STUCK_COUNTER_THRESHOLD_M = 200;
+const STALLED_COUNTER_THRESHOLD_M = 200;
 
 export interface BeltState {
   timeMs: number;
@@ -15,7 +15,7 @@ export interface BeltState {
 }
 
 /** An intact record that reached the app. */
-export interface Delivery extends BeltState {
+interface Delivery extends BeltState {
   resetCount: number;
   connectionCount: number;
 }
@@ -47,7 +47,7 @@ export class WorkoutModel {
   }
 
   /** The model does not decide idle pauses, so from here on it gives only upper bounds. */
-  recordLongSilence(timeMs: number): void {
+  recordLongOutage(timeMs: number): void {
     this.exactUntilMs = Math.min(this.exactUntilMs, timeMs);
   }
 
@@ -91,16 +91,16 @@ export class WorkoutModel {
       .concat(Infinity);
     let maxM = 0;
     let maxKcal = 0;
-    // An idle pause reaches back to the last movement that the app saw, which a drop may put before the silence.
-    const silenceSec = (this.exactUntilMs - this.startMs) / 1000;
-    const idleRanges = workout.idleRanges.map(({ startSec }) => ({ startSec, endSec: Math.max(startSec, silenceSec) }));
+    // An idle pause reaches back to the last movement that the app saw, which a drop may put before the outage.
+    const outageSec = (this.exactUntilMs - this.startMs) / 1000;
+    const idleRanges = workout.idleRanges.map(({ startSec }) => ({ startSec, endSec: Math.max(startSec, outageSec) }));
     const ranges = this.pausesWithBelt ? this.listRunningRanges() : [...findTimerRanges(points), ...idleRanges];
     for (const { startSec, endSec } of ranges) {
-      // No packet tells how the distance of a silence divides around a pause in it.
+      // No packet tells how the distance of an outage divides around a pause in it.
       const rangeEndMs = this.startMs + (endSec + 1) * 1000;
       const nextIndex = counterReadsMs.findIndex((timeMs) => timeMs >= rangeEndMs);
-      const isSilent = counterReadsMs[nextIndex] - counterReadsMs[nextIndex - 1] > EXPIRY_MS;
-      const endMs = isSilent ? counterReadsMs[nextIndex] : rangeEndMs;
+      const isOutage = counterReadsMs[nextIndex] - counterReadsMs[nextIndex - 1] > EXPIRY_MS;
+      const endMs = isOutage ? counterReadsMs[nextIndex] : rangeEndMs;
       // The baseline of a range may come from a packet up to 5 s before it.
       const firstIndex = beltStates.findLastIndex(({ timeMs }) => timeMs <= this.startMs + startSec * 1000 - EXPIRY_MS);
       const states = beltStates.slice(Math.max(0, firstIndex)).filter(({ timeMs }) => timeMs <= endMs);
@@ -110,7 +110,7 @@ export class WorkoutModel {
       maxM += beltM + (profile.counters === 'working' ? profile.resolutionM : changeCount * MAX_SPEED_MPS * 5);
       maxKcal += beltM * KCAL_PER_METER + 1;
     }
-    // A pause shorter than a second leaves no hole in the samples, and can still take in a step.
+    // A pause shorter than a second leaves no hole in the samples, and can still include a counter step.
     maxM += Math.ceil(this.timerChanges.length / 2 - 1) * profile.resolutionM;
     const { minM, minKcal } = this.computeRevealedTotals(profile);
     assert.ok(
@@ -161,7 +161,7 @@ export class WorkoutModel {
     const sumSeries = (scale: number, step: number): number =>
       seriesM.reduce((sum, beltM) => sum + Math.max(0, beltM * scale - step), 0);
     return {
-      minM: sumSeries(1, 2 * resolutionM) - (counters === 'stuckAtZero' ? STUCK_COUNTER_THRESHOLD_M : 0),
+      minM: sumSeries(1, 2 * resolutionM) - (counters === 'stalledAtZero' ? STALLED_COUNTER_THRESHOLD_M : 0),
       minKcal: counters === 'working' ? sumSeries(KCAL_PER_METER, 2) : 0,
     };
   }

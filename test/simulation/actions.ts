@@ -8,7 +8,7 @@ import type { Simulation } from './Simulation';
 import { WorkoutModel } from './WorkoutModel';
 
 /** An action and how many times in 1000 steps it happens. */
-export type WeightedAction = [frequency: number, action: (simulation: Simulation) => unknown];
+type WeightedAction = [frequency: number, action: (simulation: Simulation) => unknown];
 
 /** A screen would show the failure. A promise of a killed process never settles, so none is awaited. */
 function ignoreFailure(promise: Promise<unknown>): void {
@@ -102,7 +102,7 @@ function setBluetoothEnabled(simulation: Simulation, isEnabled: boolean): void {
 /** The process gets neither ticks nor packets for over half an hour, and rarely for over four. */
 async function suspendProcess(simulation: Simulation): Promise<void> {
   const { phone, random, unfinishedWorkout } = simulation;
-  unfinishedWorkout?.recordLongSilence(phone.clock.monotonicMs);
+  unfinishedWorkout?.recordLongOutage(phone.clock.monotonicMs);
   phone.areTimersSuspended = true;
   await simulation.advanceTime((random.drawBoolean(0.9) ? random.drawInteger(29, 40) : 250) * 60_000);
 }
