@@ -26,9 +26,11 @@ export function TextField({ label, suffix, hint, error, className, ...props }: T
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.mutedForeground}
+          // As a class, it loses to Tailwind's base style, which turns an empty field's caret light grey.
+          style={{ color: palette.foreground }}
           className={mergeClasses(
             // `text-base` adds a line height, which iOS puts wholly above a field's text.
-            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-[1rem] text-foreground',
+            'min-h-12 min-w-0 flex-1 rounded-md border bg-background px-3 py-2 text-[1rem]',
             error ? 'border-destructive-text' : 'border-input',
           )}
           {...props}
