@@ -80,6 +80,8 @@ export const MIGRATIONS: readonly string[] = [
   ALTER TABLE exportRecords ADD COLUMN idempotencyKeys TEXT NOT NULL DEFAULT '[]';
   UPDATE exportRecords SET idempotencyKeys = json_array(requestId) WHERE destination = 'social' AND attemptedAt IS NOT NULL;
   ALTER TABLE workouts ADD COLUMN correction TEXT NOT NULL DEFAULT 'null';
+  ALTER TABLE samples RENAME COLUMN hr TO offsetHr;
+  UPDATE samples SET offsetHr = offsetHr - 128 WHERE offsetHr IS NOT NULL;
   CREATE INDEX workoutsByTreadmill ON workouts (treadmillId, startedAt);
 
   CREATE TABLE bestEfforts (

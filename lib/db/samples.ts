@@ -5,6 +5,8 @@ import { WORKOUT_KEY_SQL } from './workouts';
 
 /** Bounds the memory that SQLite needs to compile one statement. */
 const MAX_INSERT_ROW_COUNT = 2000;
+/** SQLite stores -128 to 127 in one byte, so every heart rate fits in one after subtracting this. */
+const HR_OFFSET = 128;
 
 /** A sample as its integer columns. Rows cross the native bridge as one JSON text, which is far faster than one object each. */
 export type SampleRow = [
@@ -55,15 +57,18 @@ export async function insertSamples(database: Database, workoutId: string, sampl
     // Rows hold only numbers and nulls, whose JSON is valid SQL. Literals insert over twice as fast as json_each.
     const rowsJson = JSON.stringify(samples.slice(index, index + MAX_INSERT_ROW_COUNT).map(encodeSampleRow));
     const rowsSql = `(${rowsJson.slice(2, -2).replaceAll('],[', '),(')})`;
-    await database.runAsync(`INSERT OR REPLACE INTO samples SELECT ${WORKOUT_KEY_SQL}, * FROM (VALUES ${rowsSql})`, [
-      workoutId,
-    ]);
+    await database.runAsync(
+      `INSERT OR REPLACE INTO samples SELECT ${WORKOUT_KEY_SQL}, column1, column2, column3, column4, column5,
+         column6 - ${HR_OFFSET}, column7 FROM (VALUES ${rowsSql})`,
+      [workoutId],
+    );
   }
 }
 
 export async function getSampleRows(database: Database, workoutId: string): Promise<SampleRow[]> {
   const [{ sampleRows }] = await database.getAllAsync<{ sampleRows: string }>(
-    `SELECT json_group_array(json_array(t, speedMmps, inclinePermille, distanceCm, kcal, hr, gap)) AS sampleRows
+    `SELECT json_group_array(json_array(t, speedMmps, inclinePermille, distanceCm, kcal, offsetHr + ${HR_OFFSET}, gap))
+       AS sampleRows
      FROM (SELECT * FROM samples WHERE workoutKey = ${WORKOUT_KEY_SQL} ORDER BY t)`,
     [workoutId],
   );

@@ -105,7 +105,8 @@ export class Recorder {
     const { unfinishedWorkout } = this;
     if (!unfinishedWorkout || this.pendingFinish)
       return this.applyCommand((recording, nowMs) => recording.resumeTimer(nowMs));
-    if (!unfinishedWorkout.checkpoint.recording.usedDevices.includes('treadmill')) this.hooks.disconnectDevice('treadmill');
+    if (!unfinishedWorkout.checkpoint.recording.usedDevices.includes('treadmill'))
+      this.hooks.disconnectDevice('treadmill');
     this.openSession(
       recoverRecording(unfinishedWorkout, this.recordsSinceLaunch.splice(0), this.sensors, this.core.services.clock),
     );

@@ -50,7 +50,7 @@ export class Simulation {
         throw new Error('database or disk is full');
       }
       if (sql === 'COMMIT' && hasSampleInsert) this.hasFailedSinceWrite = false;
-      hasSampleInsert = sql.includes('INTO samples') || (hasSampleInsert && !sql.startsWith('BEGIN'));
+      hasSampleInsert = /INTO (samples|checkpoints)/.test(sql) || (hasSampleInsert && !sql.startsWith('BEGIN'));
     };
   }
 
