@@ -19,7 +19,7 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-export interface ScreenProps extends HeaderProps {
+interface ScreenProps extends HeaderProps {
   /** False for a screen that brings its own list or fills the display. */
   isScrollable?: boolean;
   /** True above the tab bar, which covers the bottom inset itself. */

@@ -56,7 +56,7 @@ test('refuses a truncation and a flipped bit at every offset, and an appended by
   );
   expect(new Set(codes.slice(FIRST_FRAME_OFFSET).flat())).toEqual(new Set(['damaged']));
   expect(await getRefusalCode(Buffer.concat([backup, Buffer.of(0)]))).toBe('damaged');
-}, 30_000);
+});
 
 test.each([
   ['more payload than the file holds', 0, 1e6, 'damaged'],

@@ -62,7 +62,7 @@ test('gives a fresh install the same rows and byte-identical FIT files', async (
   const target = await launchPhone();
   expect((await restoreBytes(target, await createBackup(driver.phone))).workouts.addedCount).toBe(4);
   expect(await readHistory(target)).toEqual(await readHistory(driver.phone));
-}, 30_000);
+});
 
 test('restores a two-day recording without devices', async () => {
   const { phone } = await WorkoutDriver.createDriver([]);
@@ -73,7 +73,7 @@ test('restores a two-day recording without devices', async () => {
   const target = await launchPhone();
   await restoreBytes(target, await createBackup(phone));
   expect(await getWorkout(target.database, workoutId)).toMatchObject({ durationSec: 48 * 3600, avgHr: null });
-}, 60_000);
+});
 
 test('carries settings and layouts, but nothing of the installation, and queues no export', async () => {
   const source = await launchPhone([1]);
@@ -164,7 +164,6 @@ test.each(['kill', 'failure'])(
     }
     expect([...storedCounts]).toEqual([0, 1, 2, 3]);
   },
-  30_000,
 );
 
 test('loses no sample of a workout that is recording', async () => {

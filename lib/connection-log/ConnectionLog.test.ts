@@ -77,7 +77,7 @@ test('replays any sequence of commands, drops and settings to the recorded total
     await assertRoundTrip(driver);
   });
   await fc.assert(property, { seed: 1, numRuns: 25 });
-}, 60_000);
+});
 
 test('replays the last of more workouts than the free tier allows', async () => {
   const driver = await WorkoutDriver.createDriver();
@@ -155,13 +155,13 @@ test('restores the connections, features, settings and workout state of evicted 
     { type: 'pause' },
   ]);
   expect((await replayTrace(events)).workout).toMatchObject({ durationSec: 10, distanceM: 30 });
-}, 60_000);
+});
 
 test('stays under 10 MB with packets of the maximum length', async () => {
   const driver = await WorkoutDriver.createDriver();
   evictEntries(driver, new Uint8Array(512));
   expect((await exportLog(driver)).length).toBeLessThan(10e6);
-}, 60_000);
+});
 
 test('omits entries older than 7 days and shortens the gaps between workouts', async () => {
   const driver = await WorkoutDriver.createDriver();

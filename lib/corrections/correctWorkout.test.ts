@@ -102,7 +102,7 @@ test('any correction keeps the preview, laps, FIT and health data equal, and res
     expect(Buffer.compare(encodeFitFile(await getWorkoutData(database, workout.id)), originalBytes)).toBe(0);
   });
   await fc.assert(property, { seed: 6, numRuns: 60 });
-}, 60_000);
+});
 
 describe('on a phone', () => {
   let driver;

@@ -8,7 +8,7 @@ interface Frame extends Size {
 
 export type PlacedTile = Tile & Frame & TileText;
 
-export interface TilePlacement {
+interface TilePlacement {
   /** In the layout's order. */
   tiles: PlacedTile[];
   /** Exceeds the viewport's height when the grid has to scroll. */

@@ -213,13 +213,19 @@ test('resolves the colour tokens of both schemes, also in a dialog', async () =>
   await pressControl(/Maximum heart rate/);
 
   for (const scheme of ['dark', 'light'] as const) {
-    act(() => colorScheme.set(scheme));
-    const [foreground, background, mutedForeground] = (['foreground', 'background', 'mutedForeground'] as const).map(
-      (token) => PALETTES[scheme][token].toLowerCase(),
-    );
+    act(() => {
+      colorScheme.set(scheme);
+      driver.phone.services.system.state.setState({ colorScheme: scheme });
+    });
+    const { foreground, background, mutedForeground } = PALETTES[scheme];
     const { props } = screen.getByLabelText('Beats per minute');
-    expect(screen.getByRole('heading', { name: 'Maximum heart rate' })).toHaveStyle({ color: foreground });
-    expect(props).toMatchObject({ placeholderTextColor: mutedForeground, style: { backgroundColor: background } });
+    expect(screen.getByRole('heading', { name: 'Maximum heart rate' })).toHaveStyle({
+      color: foreground.toLowerCase(),
+    });
+    expect(props).toMatchObject({
+      placeholderTextColor: mutedForeground,
+      style: { backgroundColor: background.toLowerCase() },
+    });
     expect(StyleSheet.flatten(props.style).lineHeight).toBeUndefined();
   }
 });
