@@ -160,8 +160,10 @@ export class WorkoutModel {
     }
     const sumSeries = (scale: number, step: number): number =>
       seriesM.reduce((sum, beltM) => sum + Math.max(0, beltM * scale - step), 0);
+    // Until the elapsed time ticks, a belt that has just started cannot be told from a stale speed.
+    const stepM = counters === 'working' ? resolutionM : MAX_SPEED_MPS;
     return {
-      minM: sumSeries(1, 2 * resolutionM) - (counters === 'stalledAtZero' ? STALLED_COUNTER_THRESHOLD_M : 0),
+      minM: sumSeries(1, 2 * stepM) - (counters === 'stalledAtZero' ? STALLED_COUNTER_THRESHOLD_M : 0),
       minKcal: counters === 'working' ? sumSeries(KCAL_PER_METER, 2) : 0,
     };
   }
