@@ -198,6 +198,18 @@ test.each([[{}], [{ elapsedSec: undefined }]])(
   },
 );
 
+test('credits nothing from a pause that began while a stopped console read 0', async () => {
+  const driver = await startRecording();
+  await driver.runSeconds(50);
+  driver.treadmill.speedMps = 0;
+  await driver.runSeconds(30, ZERO_COUNTERS);
+  driver.phone.runtime.recorder.pauseWorkout();
+  driver.treadmill.speedMps = 3;
+  await driver.runSeconds(20, null);
+  await driver.runSeconds(5);
+  await expectTotals(driver, { distanceM: 150 });
+});
+
 test('credits nothing for a calorie target that counts down', async () => {
   const driver = await startRecording({}, { kcal: 0 });
   for (let kcal = 100; kcal > 85; kcal -= 1) await driver.runSeconds(10, { kcal });

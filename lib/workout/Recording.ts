@@ -242,7 +242,7 @@ export class Recording {
   }
 
   /** Credits `runSec` of an outage, and returns the fraction of the counters' rise that counts. */
-  private resolveOutage({ startMs, runSec, isSameRun }: Outage): number {
+  private resolveOutage({ startMs, runStartMs, runSec, isSameRun }: Outage): number {
     const { pause, t } = this.state;
     const startSec = this.convertToSec(startMs);
     if (this.areDevicesReleased()) return 0;
@@ -260,7 +260,9 @@ export class Recording {
     if (pause?.reason === 'belt')
       this.sampleUnobservedRun(runSec - Number(this.sensors.treadmill.counters.wasBeltMoving));
     // The belt is assumed to have run from the start of the outage, so the part before a pause counts.
-    return pause?.reason === 'manual' ? Math.min(1, Math.max(0, pause.startSec - startSec - 1) / (runSec || 1)) : 1;
+    return pause?.reason === 'manual'
+      ? Math.min(1, Math.max(0, pause.startSec - this.convertToSec(runStartMs) - 1) / (runSec || 1))
+      : 1;
   }
 
   /** The belt ran during a drop within a belt pause: those seconds count, as the latest ones. */

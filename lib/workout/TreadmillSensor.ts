@@ -29,6 +29,8 @@ export interface TreadmillCounters extends ElapsedTime {
 /** Over 5 seconds in which no record had valid counters: a drop, a crash, or a console that reads 0. */
 export interface Outage {
   startMs: number;
+  /** The earliest time at which the belt can have run: later than `startMs` if records showed it stopped. */
+  runStartMs: number;
   /** How long the belt ran in it: by the elapsed time, else by distance and speed. */
   runSec: number;
   isSameRun: boolean;
@@ -61,6 +63,7 @@ export class TreadmillSensor {
   private streamStartMs = 0;
   private countersReadMs = Infinity;
   private elapsedChangeMs = -Infinity;
+  private stoppedReadMs = -Infinity;
   private distanceRiseMs = -Infinity;
 
   constructor(readonly deviceId: string | null) {}
@@ -120,6 +123,7 @@ export class TreadmillSensor {
     if (isStopped) speedMps = 0;
     else if (speedMps && speedMps > MAX_SPEED_MPS) speedMps = null;
     values.setValues({ speedMps }, nowMs);
+    if (speedMps === 0 && this.countersReadMs >= this.streamStartMs) this.stoppedReadMs = nowMs;
     if (speedMps != null && nowMs - this.countersReadMs <= VALUE_EXPIRY_MS) counters.wasBeltMoving = speedMps > 0;
 
     const isDistanceAbsent =
@@ -180,6 +184,7 @@ export class TreadmillSensor {
     const runSec = Math.min(outageSec, change?.runSec || (distanceRiseM && distanceRiseM / (speedMps ?? 0)));
     const outage = {
       startMs,
+      runStartMs: Math.max(startMs, this.stoppedReadMs),
       runSec: Math.round(runSec),
       isSameRun: change !== null && isSameRun(counters, change, outageSec),
     };

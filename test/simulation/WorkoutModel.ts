@@ -104,7 +104,9 @@ export class WorkoutModel {
       // The baseline of a range may come from a packet up to 5 s before it.
       const firstIndex = beltStates.findLastIndex(({ timeMs }) => timeMs <= this.startMs + startSec * 1000 - EXPIRY_MS);
       const states = beltStates.slice(Math.max(0, firstIndex)).filter(({ timeMs }) => timeMs <= endMs);
-      const beltM = states[states.length - 1].beltM - states[0].beltM;
+      // A console that reads 0 reports the movement since its last packet only when the belt restarts.
+      const unreportedM = profile.whenStopped === 'readsZero' ? 2 * MAX_SPEED_MPS : 0;
+      const beltM = states[states.length - 1].beltM - states[0].beltM + unreportedM;
       // Integration learns of a change of speed up to 5 s late.
       const changeCount = states.filter(({ speedMps }, index) => speedMps !== states[index - 1]?.speedMps).length;
       maxM += beltM + (profile.counters === 'working' ? profile.resolutionM : changeCount * MAX_SPEED_MPS * 5);
