@@ -127,7 +127,7 @@ export class Recording {
     const { state } = this;
     const increment = this.sensors.treadmill.applyRecord(reading, nowMs);
     const speedMps = this.sensors.treadmill.values.getValue('speedMps', nowMs);
-    const requiresManualResume = state.pause?.reason === 'manual' || this.areDevicesReleased();
+    const requiresManualResume = this.requiresManualResume();
     const outageFraction = increment.outage && this.resolveOutage(increment.outage);
     if (speedMps && this.sensors.treadmill.counters.wasBeltMoving && !requiresManualResume) {
       this.endPause();
@@ -147,10 +147,9 @@ export class Recording {
   }
 
   resumeTimer(nowMs: number): void {
-    const { pause } = this.state;
-    if (!pause) return;
+    if (!this.state.pause) return;
     // An automatic pause keeps the counters, since a later record can reclassify it as a drop.
-    if (pause.reason === 'manual' || this.areDevicesReleased()) this.sensors.treadmill.rebaseCounters(nowMs);
+    if (this.requiresManualResume()) this.sensors.treadmill.rebaseCounters(nowMs);
     this.endPause();
     this.canBeltPause = false;
   }
@@ -185,6 +184,10 @@ export class Recording {
     this.workout.idleRanges = this.getWorkout().idleRanges;
     state.pause = null;
     if (state.lastActiveSec !== null) state.lastActiveSec = state.t + 1;
+  }
+
+  private requiresManualResume(): boolean {
+    return this.state.pause?.reason === 'manual' || this.areDevicesReleased();
   }
 
   private isSampling(): boolean {
