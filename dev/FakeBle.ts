@@ -40,7 +40,7 @@ export class FakeBle implements BleTransport {
   private readonly featureValues = new Map<string, Uint8Array>();
   private readonly clients = new Map<string, Client>();
   private readonly stateListeners = new Set<(state: BluetoothState) => void>();
-  private readonly scanners = new Set<(peripheral: FakePeripheral) => void>();
+  private readonly scanListeners = new Set<(peripheral: FakePeripheral) => void>();
 
   async requestPermission(): Promise<void> {}
 
@@ -59,14 +59,14 @@ export class FakeBle implements BleTransport {
       void Promise.resolve(this.scanFailure).then(onFailure);
       return () => undefined;
     }
-    const scanner = (peripheral: FakePeripheral): void => {
+    const reportPeripheral = (peripheral: FakePeripheral): void => {
       const isMatch = serviceIds?.some((serviceId) => peripheral.serviceIds.includes(serviceId)) ?? true;
       const isAdvertising = peripheral.isInRange && !this.isConnected(peripheral.deviceId);
       if (isMatch && isAdvertising && this.state === 'poweredOn') onAdvertisement(peripheral);
     };
-    this.scanners.add(scanner);
-    this.peripherals.forEach(scanner);
-    return () => this.scanners.delete(scanner);
+    this.scanListeners.add(reportPeripheral);
+    this.peripherals.forEach(reportPeripheral);
+    return () => this.scanListeners.delete(reportPeripheral);
   }
 
   connectDevice(deviceId: string, onDrop: () => void): Promise<BleConnection> {
@@ -127,7 +127,7 @@ export class FakeBle implements BleTransport {
   }
 
   emitAdvertisements(): void {
-    for (const scanner of this.scanners) this.peripherals.forEach(scanner);
+    for (const reportPeripheral of this.scanListeners) this.peripherals.forEach(reportPeripheral);
   }
 
   /** Sends a notification or, for Fitness Machine Feature, sets what a read returns. */

@@ -26,12 +26,12 @@ async function createFixture(kinds: DeviceKind[] = []) {
 
 test('makes no Bluetooth call that could prompt at first launch', async () => {
   const phone = await SimulatedPhone.createPhone();
-  const spies = (['requestPermission', 'subscribeToState', 'startScan'] as const).map((name) =>
+  const bluetoothSpies = (['requestPermission', 'subscribeToState', 'startScan'] as const).map((name) =>
     jest.spyOn(phone.services.bluetooth, name),
   );
   await phone.launchApp();
   await phone.advanceClock(5000);
-  for (const spy of spies) expect(spy).not.toHaveBeenCalled();
+  for (const spy of bluetoothSpies) expect(spy).not.toHaveBeenCalled();
 });
 
 test('connects the preferred devices at launch, and releases them in the background', async () => {

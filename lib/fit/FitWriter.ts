@@ -53,11 +53,11 @@ export class FitWriter {
       const value: FieldValue = values[name];
       if (value === null) continue;
       const [, { byteCount, min, max }, scale = 1] = fields[name];
-      const integers = (typeof value === 'number' ? [value] : value).map((element) => Math.round(element * scale));
-      if (!integers.every((integer) => integer >= min && integer <= max)) continue;
+      const scaledValues = (typeof value === 'number' ? [value] : value).map((element) => Math.round(element * scale));
+      if (!scaledValues.every((integer) => integer >= min && integer <= max)) continue;
       presentFields.push(fields[name]);
-      valueCounts.push(integers.length);
-      for (const integer of integers) {
+      valueCounts.push(scaledValues.length);
+      for (const integer of scaledValues) {
         for (let index = 0; index < byteCount; index += 1) bytes.push(integer >>> (8 * index));
       }
     }
